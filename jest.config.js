@@ -1,0 +1,38 @@
+// These packages ship ES modules, Flow or TypeScript, so Babel must transform them.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry/react-native',
+  '@notifee',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@shopify/flash-list',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/environment.js',
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/test/setupAfterEnv.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/__tests__/**/*.test.ts?(x)']),
+    // Only components and device adapters depend on the platform.
+    createProject('android', ['**/__tests__/**/*.test.tsx', '**/services/device/**/*.test.ts']),
+  ],
+};
