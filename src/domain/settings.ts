@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import type { TimeOfDay } from './calendarDate';
+import { currencyCodeSchema, REMINDER_KINDS } from './item';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export const settingsSchema = z.object({
+  defaultReminderKind: z.enum(REMINDER_KINDS),
+  reminderHour: z.int().min(0).max(23),
+  reminderMinute: z.int().min(0).max(59),
+  overdueFollowUpsEnabled: z.boolean(),
+  appearance: z.enum(APPEARANCES),
+  /** Null selects the device's currency. */
+  defaultCurrency: currencyCodeSchema.nullable(),
+  lastBackupAt: z.iso.datetime().nullable(),
+  /** Android reports a permission that was never requested as denied; this flag separates them. */
+  notificationPermissionRequested: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Appearance = Settings['appearance'];
+
+export const DEFAULT_SETTINGS: Settings = {
+  defaultReminderKind: 'day1',
+  reminderHour: 9,
+  reminderMinute: 0,
+  overdueFollowUpsEnabled: false,
+  appearance: 'system',
+  defaultCurrency: null,
+  lastBackupAt: null,
+  notificationPermissionRequested: false,
+};
+
+export function getReminderTimeOfDay(settings: Settings): TimeOfDay {
+  return { hour: settings.reminderHour, minute: settings.reminderMinute };
+}

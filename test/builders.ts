@@ -1,0 +1,56 @@
+import type { Dataset } from '@/domain/dataset';
+import type { Item } from '@/domain/item';
+import type { Person } from '@/domain/person';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+
+const CREATED_AT = '2027-01-01T12:00:00.000Z';
+
+export function buildItem(overrides: Partial<Item> = {}): Item {
+  return {
+    id: 'item-1',
+    direction: 'lent',
+    category: 'tools',
+    title: 'Drill',
+    quantity: 1,
+    amountMinor: null,
+    currency: 'USD',
+    note: '',
+    photoUri: null,
+    personId: 'person-1',
+    borrowedOn: '2027-01-01',
+    dueOn: null,
+    reminderKind: 'none',
+    reminderAt: null,
+    notificationId: null,
+    status: 'outstanding',
+    returnedOn: null,
+    partialReturns: [],
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildMoneyItem(overrides: Partial<Item> = {}): Item {
+  return buildItem({ category: 'money', title: '', amountMinor: 2000, ...overrides });
+}
+
+export function buildPerson(overrides: Partial<Person> = {}): Person {
+  return {
+    id: 'person-1',
+    displayName: 'Maria Lopez',
+    contactId: null,
+    phoneSuffix: null,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildSettings(overrides: Partial<Settings> = {}): Settings {
+  return { ...DEFAULT_SETTINGS, ...overrides };
+}
+
+/** Includes the person that `buildItem` refers to, unless `overrides.people` replaces it. */
+export function buildDataset(overrides: Partial<Dataset> = {}): Dataset {
+  return { items: [], people: [buildPerson()], settings: buildSettings(), ...overrides };
+}
