@@ -1,0 +1,7 @@
+/** String storage. Android accepts a value over about 2 MB and then rejects every read of it. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
