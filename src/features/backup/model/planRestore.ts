@@ -1,0 +1,122 @@
+import type { Dataset } from '@/domain/dataset';
+import { type Item, MAX_ITEM_COUNT } from '@/domain/item';
+import type { Person } from '@/domain/person';
+import type { Settings } from '@/domain/settings';
+
+import type { Backup } from './readBackup';
+import { RestoreError } from './restoreError';
+import type { ZipEntry } from './zip/listZipEntries';
+
+type BackupContent = Omit<Backup, 'file'>;
+
+export interface PlannedItem {
+  /** Its `photoUri` is null or a local file: a name from the backup is never used as a path. */
+  item: Item;
+  /** The photo that replaces `item.photoUri`, or the reason that the backup cannot supply it. */
+  photo: ZipEntry | 'none' | 'missing' | 'damaged';
+}
+
+export interface RestoreSummary {
+  newCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  missingPhotoCount: number;
+  damagedPhotoCount: number;
+  includesSettings: boolean;
+}
+
+/** The records to add or replace. A restore removes nothing. */
+export interface RestorePlan {
+  items: PlannedItem[];
+  people: Person[];
+  settings: Settings | null;
+  summary: RestoreSummary;
+}
+
+/** `storedPhotoUris` lists the photo files that exist on this device. */
+export function planRestore(
+  backup: BackupContent,
+  local: Dataset,
+  storedPhotoUris: ReadonlySet<string>,
+): RestorePlan {
+  const localItemsById = new Map(local.items.map((item) => [item.id, item]));
+  const items = backup.items.flatMap(
+    (item) =>
+      planItem(item, localItemsById.get(item.id), findPhoto(backup, item), storedPhotoUris) ?? [],
+  );
+
+  const newCount = items.filter(({ item }) => !localItemsById.has(item.id)).length;
+  if (local.items.length + newCount > MAX_ITEM_COUNT) {
+    throw new RestoreError(
+      'tooManyItemsAfterMerge',
+      `${local.items.length} local and ${newCount} new items exceed ${MAX_ITEM_COUNT}`,
+    );
+  }
+
+  const isEmptyInstall = local.items.length === 0;
+  const localPersonIds = new Set(local.people.map((person) => person.id));
+  const referencedPersonIds = new Set(items.map(({ item }) => item.personId));
+  return {
+    items,
+    people: backup.people.filter(
+      ({ id }) => !localPersonIds.has(id) && (isEmptyInstall || referencedPersonIds.has(id)),
+    ),
+    settings: isEmptyInstall ? mergeSettings(backup, local.settings) : null,
+    summary: {
+      newCount,
+      updatedCount: items.length - newCount,
+      unchangedCount: backup.items.length - items.length,
+      missingPhotoCount: countLostPhotos(items, 'missing'),
+      damagedPhotoCount: countLostPhotos(items, 'damaged'),
+      includesSettings: isEmptyInstall,
+    },
+  };
+}
+
+function findPhoto(backup: BackupContent, { photoUri }: Item): PlannedItem['photo'] {
+  if (photoUri === null) {
+    return 'none';
+  }
+  if (backup.damagedPhotoUris.has(photoUri)) {
+    return 'damaged';
+  }
+  return backup.photoEntries.get(photoUri) ?? 'missing';
+}
+
+/** Returns null when `localItem` stays as it is. */
+function planItem(
+  backupItem: Item,
+  localItem: Item | undefined,
+  photo: PlannedItem['photo'],
+  storedPhotoUris: ReadonlySet<string>,
+): PlannedItem | null {
+  const localPhotoUri = localItem?.photoUri ?? null;
+  const hasLocalPhoto = localPhotoUri !== null && storedPhotoUris.has(localPhotoUri);
+  const backupTime = Date.parse(backupItem.updatedAt);
+
+  if (localItem === undefined || backupTime > Date.parse(localItem.updatedAt)) {
+    // An incomplete backup must not remove the local photo.
+    const photoUri = photo !== 'none' && hasLocalPhoto ? localPhotoUri : null;
+    return { item: { ...backupItem, photoUri, notificationId: null }, photo };
+  }
+
+  // Android's cloud backup brings records to a new device without their photo files.
+  const isSamePhoto =
+    backupItem.photoUri === localPhotoUri || backupTime === Date.parse(localItem.updatedAt);
+  if (!hasLocalPhoto && isSamePhoto && typeof photo === 'object') {
+    return { item: localItem, photo };
+  }
+  return null;
+}
+
+function mergeSettings(backup: BackupContent, localSettings: Settings): Settings {
+  return {
+    ...backup.settings,
+    lastBackupAt: backup.createdAt,
+    notificationPermissionRequested: localSettings.notificationPermissionRequested,
+  };
+}
+
+function countLostPhotos(items: PlannedItem[], reason: 'missing' | 'damaged'): number {
+  return items.filter(({ item, photo }) => photo === reason && item.photoUri === null).length;
+}
