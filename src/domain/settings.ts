@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   reminderHour: z.int().min(0).max(23),
   reminderMinute: z.int().min(0).max(59),
   overdueFollowUpsEnabled: z.boolean(),
+  /** When follow-ups fire on the day on which the time of day was last changed. */
+  followUpOverrideAt: z.iso.datetime().nullable(),
   appearance: z.enum(APPEARANCES),
   /** Null selects the device's currency. */
   defaultCurrency: currencyCodeSchema.nullable(),
@@ -26,6 +28,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderHour: 9,
   reminderMinute: 0,
   overdueFollowUpsEnabled: false,
+  followUpOverrideAt: null,
   appearance: 'system',
   defaultCurrency: null,
   lastBackupAt: null,

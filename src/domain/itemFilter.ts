@@ -1,0 +1,13 @@
+import type { Direction, Item, ItemStatus } from './item';
+
+export interface ItemFilter {
+  direction: Direction | 'all';
+  status: ItemStatus | 'all';
+}
+
+export function matchesFilter(item: Item, filter: ItemFilter): boolean {
+  return (
+    (filter.direction === 'all' || item.direction === filter.direction) &&
+    (filter.status === 'all' || item.status === filter.status)
+  );
+}
