@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { datasetSlice } from './datasetSlice';
 import { createEnvironmentReducer, readEnvironment } from './environmentSlice';
+import { homeFilterSlice } from './homeFilterSlice';
 import { registerListeners } from './listeners';
 import { pendingPersonSlice } from './pendingPersonSlice';
 import { createDatasetRepository } from './persistence/datasetRepository';
@@ -36,6 +37,7 @@ export function createAppStore(services: Services): AppStore {
     reducer: {
       dataset: datasetSlice.reducer,
       environment: createEnvironmentReducer(readEnvironment(services)),
+      homeFilter: homeFilterSlice.reducer,
       pendingPerson: pendingPersonSlice.reducer,
       persistence: persistenceSlice.reducer,
       reminders: remindersSlice.reducer,

@@ -4,6 +4,7 @@ import type { Dataset } from '@/domain/dataset';
 import type { Services } from '@/services/services';
 
 import type { Environment } from './environmentSlice';
+import type { HomeFilter } from './homeFilterSlice';
 import type { PendingPersonState } from './pendingPersonSlice';
 import type { DatasetRepository } from './persistence/datasetRepository';
 import type { PersistenceState } from './persistence/persistenceSlice';
@@ -16,6 +17,7 @@ import type { TaskQueue } from './taskQueue';
 export interface RootState {
   dataset: Dataset;
   environment: Environment;
+  homeFilter: HomeFilter;
   pendingPerson: PendingPersonState;
   persistence: PersistenceState;
   reminders: RemindersState;
