@@ -1,7 +1,7 @@
 import type { IdGenerator } from '@/services/system';
 
 /** Returns a UUID whose last group is `sequenceNumber`. */
-export function formatSequentialId(sequenceNumber: number): string {
+function formatSequentialId(sequenceNumber: number): string {
   return `00000000-0000-4000-8000-${String(sequenceNumber).padStart(12, '0')}`;
 }
 

@@ -1,15 +1,20 @@
 import type { ShareService } from '@/services/shareService';
 
+import { createEmitter } from './emitter';
 import { createFailureInjector, type FailureControls } from './failureInjector';
 import type { ExportedFile, FakeDocumentStore } from './fakeDocumentStore';
+
+export type SharedContent = { text: string } | { file: ExportedFile };
 
 export interface FakeShareService extends ShareService, FailureControls<keyof ShareService> {
   sharedTexts: string[];
   sharedFiles: ExportedFile[];
+  onShare(handler: (content: SharedContent) => void): () => void;
 }
 
 export function createFakeShareService(documentStore: FakeDocumentStore): FakeShareService {
   const failures = createFailureInjector<keyof ShareService>();
+  const shares = createEmitter<SharedContent>();
   const sharedTexts: string[] = [];
   const sharedFiles: ExportedFile[] = [];
 
@@ -17,13 +22,17 @@ export function createFakeShareService(documentStore: FakeDocumentStore): FakeSh
     ...failures.controls,
     sharedTexts,
     sharedFiles,
+    onShare: shares.subscribe,
     async shareText(text) {
       failures.throwIfInjected('shareText', text);
       sharedTexts.push(text);
+      shares.emit({ text });
     },
     async shareFile(file, mimeType) {
       failures.throwIfInjected('shareFile');
-      sharedFiles.push(documentStore.exportFile(file, mimeType));
+      const exportedFile = documentStore.exportFile(file, mimeType);
+      sharedFiles.push(exportedFile);
+      shares.emit({ file: exportedFile });
     },
   };
 }
