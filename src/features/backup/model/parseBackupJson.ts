@@ -10,7 +10,7 @@ import { forEachBatch, type ReportProgress, scaleProgress } from './progress';
 import { RestoreError, type RestoreErrorCode } from './restoreError';
 
 /** The fields that every format version has. */
-const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), version: z.int().positive() });
+const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), formatVersion: z.int().positive() });
 
 /** Accepts the elements unchecked, so that they can be validated in batches. */
 const uncheckedArraySchema = z.custom<unknown[]>((value) => Array.isArray(value));
@@ -31,9 +31,12 @@ export async function parseBackupJson(
   reportProgress: ReportProgress,
 ): Promise<BackupRecords> {
   const json = parseJson(text);
-  const { version } = parseValue(headerSchema, json, 'notBackup');
-  if (version > FORMAT_VERSION) {
-    throw new RestoreError('newerVersion', `version ${version} is above ${FORMAT_VERSION}`);
+  const { formatVersion } = parseValue(headerSchema, json, 'notBackup');
+  if (formatVersion > FORMAT_VERSION) {
+    throw new RestoreError(
+      'newerVersion',
+      `formatVersion ${formatVersion} exceeds ${FORMAT_VERSION}`,
+    );
   }
 
   const { createdAt, settings, people, items } = parseValue(bodySchema, json, 'invalidRecord');

@@ -7,8 +7,6 @@ import type { Backup } from './readBackup';
 import { RestoreError } from './restoreError';
 import type { ZipEntry } from './zip/listZipEntries';
 
-type BackupContent = Omit<Backup, 'file'>;
-
 export interface PlannedItem {
   /** Its `photoUri` is null or a local file: a name from the backup is never used as a path. */
   item: Item;
@@ -17,6 +15,7 @@ export interface PlannedItem {
 }
 
 export interface RestoreSummary {
+  backupCreatedAt: string;
   newCount: number;
   updatedCount: number;
   unchangedCount: number;
@@ -35,7 +34,7 @@ export interface RestorePlan {
 
 /** `storedPhotoUris` lists the photo files that exist on this device. */
 export function planRestore(
-  backup: BackupContent,
+  backup: Backup,
   local: Dataset,
   storedPhotoUris: ReadonlySet<string>,
 ): RestorePlan {
@@ -63,6 +62,7 @@ export function planRestore(
     ),
     settings: isEmptyInstall ? mergeSettings(backup, local.settings) : null,
     summary: {
+      backupCreatedAt: backup.createdAt,
       newCount,
       updatedCount: items.length - newCount,
       unchangedCount: backup.items.length - items.length,
@@ -73,7 +73,7 @@ export function planRestore(
   };
 }
 
-function findPhoto(backup: BackupContent, { photoUri }: Item): PlannedItem['photo'] {
+function findPhoto(backup: Backup, { photoUri }: Item): PlannedItem['photo'] {
   if (photoUri === null) {
     return 'none';
   }
@@ -109,7 +109,7 @@ function planItem(
   return null;
 }
 
-function mergeSettings(backup: BackupContent, localSettings: Settings): Settings {
+function mergeSettings(backup: Backup, localSettings: Settings): Settings {
   return {
     ...backup.settings,
     lastBackupAt: backup.createdAt,

@@ -12,9 +12,8 @@ import { RestoreError } from './restoreError';
 import { listZipEntries, type ZipEntry } from './zip/listZipEntries';
 import { readZipEntry, verifyLocalHeader } from './zip/readZipEntry';
 
-/** A validated backup. Its photos are still in `file`, which must stay open until the restore ends. */
+/** A validated backup. The bytes of its photos stay in the file. */
 export interface Backup extends BackupRecords {
-  file: ReadableFile;
   /** Keyed by the `photoUri` that the backup's items use. */
   photoEntries: ReadonlyMap<string, ZipEntry>;
   damagedPhotoUris: ReadonlySet<string>;
@@ -38,7 +37,7 @@ export async function readBackup(
     scaleProgress(reportProgress, jsonShare, 1),
   );
 
-  return { ...records, file, photoEntries, damagedPhotoUris };
+  return { ...records, photoEntries, damagedPhotoUris };
 }
 
 /** Accepts any depth: a backup that was unpacked and zipped again is inside a directory. */

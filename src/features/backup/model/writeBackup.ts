@@ -54,7 +54,7 @@ async function writeJson(
   createdAt: Date,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const header = { app: BACKUP_APP_ID, version: FORMAT_VERSION, createdAt, settings, people };
+  const header = { app: BACKUP_APP_ID, formatVersion: FORMAT_VERSION, createdAt, settings, people };
   const unclosedHeader = JSON.stringify(header).slice(0, -1);
   await entry.write(strToU8(`${unclosedHeader},"items":[`));
 

@@ -16,7 +16,7 @@ export function ignoreProgress(): Promise<void> {
 
 /** Returns a valid `backup.json` with one item, unless `overrides` replaces a field. */
 export function buildJson(overrides: Record<string, unknown> = {}): Uint8Array {
-  const header = { app: 'backby', version: 1, createdAt: BACKUP_CREATED_AT };
+  const header = { app: 'backby', formatVersion: 1, createdAt: BACKUP_CREATED_AT };
   return strToU8(
     JSON.stringify({ ...header, ...buildDataset({ items: [buildItem()] }), ...overrides }),
   );

@@ -55,7 +55,7 @@ test.each([
     'multipleBackups',
     zipSync({ 'a/backup.json': buildJson(), 'b/backup.json': buildJson() }),
   ],
-  ['a newer version', 'newerVersion', buildArchive({ version: 2, items: 'another shape' })],
+  ['a newer version', 'newerVersion', buildArchive({ formatVersion: 2, items: 'another shape' })],
   [
     'an invalid date',
     'invalidRecord',
