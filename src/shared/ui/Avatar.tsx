@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getInitials } from '@/domain/personName';
+import { TINT_NAMES, type TintName } from '@/shared/theme/colors';
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
+import { useTheme } from '@/shared/theme/useTheme';
+
+import { Text } from './Text';
+
+const TEXT_VARIANTS = { small: 'badge', regular: 'rowTitle', large: 'headline' } as const;
+
+interface AvatarProps {
+  name: string;
+  /** Equal keys get equal tints. The default, `name`, keeps a contact's tint once it is saved. */
+  tintKey?: string;
+  size?: keyof typeof TEXT_VARIANTS;
+}
+
+export function Avatar({ name, tintKey = name, size = 'regular' }: AvatarProps): ReactNode {
+  const { tints } = useTheme();
+  const styles = useStyles(createStyles);
+  const tint = tints[getTintName(tintKey)];
+  const [firstWord = name] = name.split(' ');
+
+  return (
+    <View aria-hidden style={[styles.avatar, styles[size], { backgroundColor: tint.background }]}>
+      <Text
+        variant={TEXT_VARIANTS[size]}
+        allowFontScaling={false}
+        style={{ color: tint.foreground }}
+      >
+        {getInitials(size === 'small' ? firstWord : name)}
+      </Text>
+    </View>
+  );
+}
+
+function getTintName(key: string): TintName {
+  const checksum = Array.from(key).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return TINT_NAMES[checksum % TINT_NAMES.length] ?? TINT_NAMES[0];
+}
+
+const createStyles = defineStyles(({ radii, sizes }) => ({
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  small: { width: sizes.avatarSmall, height: sizes.avatarSmall },
+  regular: { width: sizes.thumbnail, height: sizes.thumbnail },
+  large: { width: sizes.thumbnailLarge, height: sizes.thumbnailLarge },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
+
+interface CardCellProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** Wraps a row of a virtualised list, so that consecutive rows look like one `Card`. */
+export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactNode {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+      {!isLast && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
+  cell: {
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderStartWidth: borderWidths.thin,
+    borderEndWidth: borderWidths.thin,
+  },
+  first: {
+    borderTopWidth: borderWidths.thin,
+    borderTopStartRadius: radii.card,
+    borderTopEndRadius: radii.card,
+  },
+  last: {
+    borderBottomWidth: borderWidths.thin,
+    borderBottomStartRadius: radii.card,
+    borderBottomEndRadius: radii.card,
+  },
+  divider: {
+    position: 'absolute',
+    // Aligns with the text of a ListRow.
+    start: spacing.md + sizes.thumbnail + spacing.md,
+    end: spacing.md,
+    bottom: 0,
+    height: borderWidths.thin,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/shared/theme/colors';
+import type { TextVariant } from '@/shared/theme/typography';
+import { useTheme } from '@/shared/theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Gives every digit the same width, so that amounts align. */
+  isTabular?: boolean;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isTabular = false,
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors, typography } = useTheme();
+
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import type { TextVariant } from '@/shared/theme/typography';
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
+import { useTheme } from '@/shared/theme/useTheme';
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+  variant?: TextVariant;
+}
+
+/** A borderless input whose text, cursor and keyboard follow the theme. */
+export function TextInput({ variant = 'body', style, ...inputProps }: TextInputProps): ReactNode {
+  const { colors, colorScheme, typography } = useTheme();
+  const styles = useStyles(createStyles);
+  // lineHeight is omitted, because it shifts the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = typography[variant];
+
+  return (
+    <NativeTextInput
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      keyboardAppearance={colorScheme}
+      placeholderTextColor={colors.textMuted}
+      {...inputProps}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        { fontFamily, fontSize },
+        style,
+      ]}
+    />
+  );
+}
+
+const createStyles = defineStyles(({ colors, sizes, spacing }) => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+  },
+  multiline: {
+    minHeight: sizes.multilineInput,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+}));
