@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactNode } from 'react';
+
+import { ItemDetailScreen } from '@/features/items/screens/ItemDetailScreen';
+import { ItemFormScreen } from '@/features/items/screens/ItemFormScreen';
+import { PersonDetailScreen } from '@/features/people/screens/PersonDetailScreen';
+import { PersonPickerScreen } from '@/features/people/screens/PersonPickerScreen';
+import type { RootStackParamList } from '@/shared/navigation/routes';
+
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** No screen may use a modal `presentation`: iOS would draw it above sheets and dialogs. */
+export const RootStack = memo(function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="PersonPicker" component={PersonPickerScreen} />
+      <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
+    </Stack.Navigator>
+  );
+});
