@@ -20,7 +20,15 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/environment.js',
     testMatch,
+    setupFiles: ['<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setupAfterEnv.ts'],
+    moduleNameMapper: {
+      // Metro bundles the source too. The Babel plugin cannot find worklets in the compiled build.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -31,7 +39,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createProject('ios', ['**/__tests__/**/*.test.ts?(x)']),
+    createProject('ios', ['**/__tests__/**/*.test.ts?(x)', '!**/*.android.test.tsx']),
     // Only components and device adapters depend on the platform.
     createProject('android', ['**/__tests__/**/*.test.tsx', '**/services/device/**/*.test.ts']),
   ],
