@@ -1,0 +1,15 @@
+export const personPicker = {
+  title: { lent: 'Who did you lend to?', borrowed: 'Who did you borrow from?' },
+  search: 'Search people and contacts',
+  typeName: 'Type a name',
+  addName: 'Add “{{name}}”',
+  noMatch: 'No one by that name yet.',
+  empty: 'No one to choose from yet. Type a name above.',
+  savedPeople: 'Saved people',
+  contacts: 'Contacts',
+  loading: 'Loading contacts…',
+  denied: "Backby can't see your contacts. Allow access, or type a name.",
+  limited: "Backby sees only the contacts you've shared with it.",
+  shareMore: 'Share more',
+  failed: "Couldn't read your contacts.",
+} as const;
