@@ -1,0 +1,34 @@
+import { registerRootComponent } from 'expo';
+import { type ReactElement, use } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { App } from '@/app/App';
+
+import { PreviewShell } from './preview/components/PreviewShell';
+import { StartupError } from './preview/components/StartupError';
+import { constrainViewportToBody } from './preview/constrainViewportToBody';
+import { initializePreview } from './preview/initializePreview';
+
+constrainViewportToBody();
+const servicesPromise = initializePreview(location.search);
+
+function Preview(): ReactElement {
+  const services = use(servicesPromise);
+
+  return (
+    <>
+      <App services={services} />
+      <PreviewShell services={services} />
+    </>
+  );
+}
+
+function Root(): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={StartupError}>
+      <Preview />
+    </ErrorBoundary>
+  );
+}
+
+registerRootComponent(Root);
