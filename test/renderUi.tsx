@@ -8,7 +8,7 @@ import { OverlayProvider } from '@/shared/ui/overlay/OverlayProvider';
 import { SnackbarProvider } from '@/shared/ui/snackbar/SnackbarProvider';
 import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServices';
 
-import { setUpUser } from './asyncUpdates';
+import { runAndFlush, setUpUser } from './asyncUpdates';
 import type { RenderedApp } from './renderApp';
 
 /** Renders `element` with the providers that the UI kit needs, without a store or a navigator. */
@@ -27,6 +27,20 @@ export function renderUiHook<Result>(
   const user = setUpUser();
   const { result } = renderHook(useHook, { wrapper: createWrapper(services) });
   return { services, user, result: result.current };
+}
+
+/** Calls `open` with the hook's value. `result` settles when the overlay closes. */
+export async function openOverlay<HookValue, Result>(
+  useHook: () => HookValue,
+  open: (hookValue: HookValue) => Promise<Result>,
+  services = createFakeServices(),
+): Promise<RenderedApp & { result: Promise<Result> | undefined }> {
+  const { user, result: hookValue } = renderUiHook(useHook, services);
+  let result: Promise<Result> | undefined;
+  await runAndFlush(() => {
+    result = open(hookValue);
+  });
+  return { services, user, result };
 }
 
 function createWrapper(services: FakeServices): ComponentType<PropsWithChildren> {
