@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { parseDisplayName } from '@/domain/manualPerson';
+
+import { ListMessage } from './ListMessage';
+import { formatNameError } from '../model/personText';
+
+interface NewNameOfferProps {
+  query: string;
+  onAccept: (displayName: string) => void;
+}
+
+/** Fills an empty picker, and offers an unmatched `query` as the name of a new person. */
+export function NewNameOffer({ query, onAccept }: NewNameOfferProps): ReactNode {
+  const { t } = useTranslation();
+  const result = parseDisplayName(query);
+
+  if (!result.isValid) {
+    const message =
+      result.error === 'empty' ? t('personPicker.empty') : formatNameError(result.error);
+    return <ListMessage message={message} />;
+  }
+  return (
+    <ListMessage
+      message={t('personPicker.noMatch')}
+      action={{
+        label: t('personPicker.addName', { name: result.displayName }),
+        icon: 'add-outline',
+        onPress: () => onAccept(result.displayName),
+      }}
+    />
+  );
+}

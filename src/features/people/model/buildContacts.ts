@@ -1,0 +1,36 @@
+import type { Contact } from '@/domain/contact';
+import { toDisplayName } from '@/domain/personName';
+import { foldText } from '@/domain/text';
+import type { DeviceContact } from '@/services/contactSource';
+import type { Formatters } from '@/shared/i18n/formatters';
+
+/** Names and sorts the entries. An entry without a name, a company or a number is omitted. */
+export function buildContacts(
+  deviceContacts: DeviceContact[],
+  compareNames: Formatters['compareNames'],
+): Contact[] {
+  const contacts = deviceContacts.map(toContact).filter((contact) => contact.displayName !== '');
+  const countsByNameKey = new Map<string, number>();
+  for (const { nameKey } of contacts) {
+    countsByNameKey.set(nameKey, (countsByNameKey.get(nameKey) ?? 0) + 1);
+  }
+  return contacts
+    .map((contact) =>
+      countsByNameKey.get(contact.nameKey) === 1 ? { ...contact, phoneNumber: null } : contact,
+    )
+    .sort((first, second) => compareNames(first.displayName, second.displayName));
+}
+
+function toContact({ id, fullName, company, phoneNumber }: DeviceContact): Contact {
+  const displayName = toDisplayName([fullName, company, phoneNumber].find(isNotBlank) ?? '');
+  return {
+    id,
+    displayName,
+    nameKey: foldText(displayName),
+    phoneNumber: isNotBlank(phoneNumber) ? phoneNumber : null,
+  };
+}
+
+function isNotBlank(text: string | null): boolean {
+  return text !== null && text.trim() !== '';
+}
