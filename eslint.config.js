@@ -107,7 +107,7 @@ module.exports = defineConfig([
   },
   {
     name: 'files whose consumer requires a default export',
-    files: ['**/*.config.ts', '**/*.d.ts'],
+    files: ['**/*.config.ts', '**/*.d.ts', 'plugins/*.ts'],
     rules: { 'import/no-default-export': 'off' },
   },
 ]);
