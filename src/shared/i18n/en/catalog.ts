@@ -1,15 +1,21 @@
 import { backup } from './backup';
 import { common } from './common';
+import { currency } from './currency';
+import { itemForm } from './itemForm';
 import { notification } from './notification';
 import { people } from './people';
 import { personPicker } from './personPicker';
+import { photo } from './photo';
 import { ui } from './ui';
 
 export const catalog = {
   backup,
   common,
+  currency,
+  itemForm,
   notification,
   people,
   personPicker,
+  photo,
   ui,
 } as const;
