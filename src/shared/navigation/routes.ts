@@ -14,8 +14,16 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `itemId` edits that item. The other parameters prefill a new one. */
-  ItemForm: { itemId?: string; sourceItemId?: string; personId?: string; direction?: Direction };
+  /** `itemId` edits that item. `sourceItemId`, `personId` and `direction` prefill a new one. */
+  ItemForm: {
+    itemId?: string;
+    sourceItemId?: string;
+    personId?: string;
+    direction?: Direction;
+    /** The cache file that the Camera screen returns. */
+    capturedPhotoUri?: string;
+  };
+  Camera: undefined;
   ItemDetail: { itemId: string };
   PersonPicker: { direction: Direction };
   PersonDetail: { personId: string };
