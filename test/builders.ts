@@ -1,7 +1,9 @@
+import type { Contact } from '@/domain/contact';
 import type { Dataset } from '@/domain/dataset';
 import type { Item } from '@/domain/item';
 import type { Person } from '@/domain/person';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { foldText } from '@/domain/text';
 
 const CREATED_AT = '2027-01-01T12:00:00.000Z';
 
@@ -53,4 +55,9 @@ export function buildSettings(overrides: Partial<Settings> = {}): Settings {
 /** Includes the person that `buildItem` refers to, unless `overrides.people` replaces it. */
 export function buildDataset(overrides: Partial<Dataset> = {}): Dataset {
   return { items: [], people: [buildPerson()], settings: buildSettings(), ...overrides };
+}
+
+export function buildContact(overrides: Partial<Omit<Contact, 'nameKey'>> = {}): Contact {
+  const contact = { id: 'contact-1', displayName: 'Maria Lopez', phoneNumber: null, ...overrides };
+  return { ...contact, nameKey: foldText(contact.displayName) };
 }
