@@ -9,6 +9,7 @@ import type { ReportProgress } from './progress';
 import { writeBackup } from './writeBackup';
 import { writeCsv } from './writeCsv';
 
+export type ExportFormat = 'zip' | 'csv';
 export type ExportDestination = 'directory' | 'share';
 
 export interface ExportOptions {
@@ -84,10 +85,10 @@ async function exportFile(
     isFileInUse = true;
     return 'shared';
   } finally {
-    // On Android the receiving app reads a shared file after `shareFile` resolves, so the deletion
-    // is left to the next launch.
+    // On Android the receiving app reads a shared file after `shareFile` resolves, so its deletion
+    // is left to the next launch. So is a deletion that fails, which must not fail the export.
     if (!isFileInUse) {
-      await documentStore.deleteTemporaryFiles();
+      await Promise.allSettled([documentStore.deleteTemporaryFiles()]);
     }
   }
 }

@@ -21,7 +21,6 @@ export interface RestoreSummary {
   unchangedCount: number;
   missingPhotoCount: number;
   damagedPhotoCount: number;
-  includesSettings: boolean;
 }
 
 /** The records to add or replace. A restore removes nothing. */
@@ -68,7 +67,6 @@ export function planRestore(
       unchangedCount: backup.items.length - items.length,
       missingPhotoCount: countLostPhotos(items, 'missing'),
       damagedPhotoCount: countLostPhotos(items, 'damaged'),
-      includesSettings: isEmptyInstall,
     },
   };
 }

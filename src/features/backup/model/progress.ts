@@ -14,8 +14,8 @@ export class CancellationError extends Error {
 }
 
 /**
- * The returned function calls `onProgress` and yields to the event loop once per time slice, and
- * rejects with `CancellationError` after `signal` is aborted.
+ * The returned function calls `onProgress` and yields to the event loop once per time slice and
+ * on completion. It rejects with `CancellationError` after `signal` is aborted.
  */
 export function createProgressReporter(
   clock: Pick<Clock, 'getNow'>,
@@ -25,7 +25,8 @@ export function createProgressReporter(
   let sliceStartTime = clock.getNow().getTime();
 
   return async (fraction) => {
-    if (clock.getNow().getTime() - sliceStartTime >= TIME_SLICE_MILLISECONDS) {
+    const elapsedTime = clock.getNow().getTime() - sliceStartTime;
+    if (elapsedTime >= TIME_SLICE_MILLISECONDS || fraction === 1) {
       onProgress(fraction);
       // A resolved promise is not enough: microtasks run before rendering and touch events.
       await new Promise((resolve) => setTimeout(resolve, 0));

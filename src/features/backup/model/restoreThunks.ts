@@ -16,16 +16,28 @@ import type { ReportProgress } from './progress';
 import { readBackup } from './readBackup';
 import { restorePhotos } from './restorePhotos';
 
-/** Validates `file` and resolves to what restoring it would change. It changes nothing itself. */
-export function prepareRestore(
-  file: ReadableFile,
+/**
+ * Lets the user pick a file, validates it and plans its restore without changing anything. Resolves
+ * to null when the picker is cancelled. Otherwise the caller must close `file`.
+ */
+export function pickBackup(
   reportProgress: ReportProgress,
-): AppThunk<Promise<RestorePlan>> {
+): AppThunk<Promise<{ file: ReadableFile; plan: RestorePlan } | null>> {
   return async (_dispatch, getState, { services }) => {
-    const backup = await readBackup(file, reportProgress);
-    const { people } = addPlaceholderPeople(backup, i18n.t('common.unknownPerson'));
-    const storedPhotoUris = new Set(await services.photoStore.listPhotos());
-    return planRestore({ ...backup, people }, selectDataset(getState()), storedPhotoUris);
+    const file = await services.documentStore.pickFile();
+    if (file === null) {
+      return null;
+    }
+    try {
+      const backup = await readBackup(file, reportProgress);
+      const { people } = addPlaceholderPeople(backup, i18n.t('common.unknownPerson'));
+      const storedPhotoUris = new Set(await services.photoStore.listPhotos());
+      const plan = planRestore({ ...backup, people }, selectDataset(getState()), storedPhotoUris);
+      return { file, plan };
+    } catch (error) {
+      await file.close();
+      throw error;
+    }
   };
 }
 

@@ -1,9 +1,9 @@
-import { createFakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
-import { buildDataset, buildItem } from '@test/builders';
 import { strToU8, type Zippable, zipSync } from 'fflate';
 
 import type { Dataset } from '@/domain/dataset';
 import type { ReadableFile } from '@/services/documentStore';
+import { createFakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
+import { buildDataset, buildItem } from '@test/builders';
 
 import { type Backup, readBackup } from '../readBackup';
 import { writeBackup } from '../writeBackup';

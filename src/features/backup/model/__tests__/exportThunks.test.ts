@@ -1,10 +1,12 @@
-import { buildDataset, buildItem } from '@test/builders';
 import { strFromU8, unzipSync } from 'fflate';
+
+import { buildDataset, buildItem } from '@test/builders';
+import type { TestStore } from '@test/createTestStore';
 
 import { exportBackup, exportCsv, type ExportOptions } from '../exportThunks';
 import { CancellationError } from '../progress';
 import { ignoreProgress } from './archives';
-import { createInstall, getDataset, type Install } from './installs';
+import { createInstall, getDataset } from './installs';
 
 const DATASET = buildDataset({ items: [buildItem({ photoUri: 'photos/drill.jpg' })] });
 const PHOTOS = { 'photos/drill.jpg': Uint8Array.of(1, 2, 3) };
@@ -15,7 +17,7 @@ const SAVE: ExportOptions = {
 };
 const SHARE: ExportOptions = { ...SAVE, destination: 'share' };
 
-function unzipSavedFile({ services }: Install): Record<string, Uint8Array> {
+function unzipSavedFile({ services }: TestStore): Record<string, Uint8Array> {
   return unzipSync(services.documentStore.savedFiles[0]?.bytes ?? new Uint8Array());
 }
 

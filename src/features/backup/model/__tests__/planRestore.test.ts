@@ -1,6 +1,5 @@
-import { buildDataset, buildItem, buildPerson, buildSettings } from '@test/builders';
-
 import type { Dataset } from '@/domain/dataset';
+import { buildDataset, buildItem, buildPerson, buildSettings } from '@test/builders';
 
 import { planRestore, type RestorePlan } from '../planRestore';
 

@@ -1,5 +1,6 @@
-import { buildDataset, buildItem, buildPerson } from '@test/builders';
 import { strToU8, zipSync } from 'fflate';
+
+import { buildDataset, buildItem, buildPerson } from '@test/builders';
 
 import { RestoreError } from '../restoreError';
 import { buildArchive, buildJson, flipBit, readArchive, writeArchive } from './archives';

@@ -1,5 +1,6 @@
-import { buildDataset, buildItem } from '@test/builders';
 import { strToU8, zipSync } from 'fflate';
+
+import { buildDataset, buildItem } from '@test/builders';
 
 import { readBackup } from '../readBackup';
 import {

@@ -1,8 +1,9 @@
 import { buildDataset, buildItem } from '@test/builders';
+import type { TestStore } from '@test/createTestStore';
 
 import { CancellationError } from '../progress';
 import { buildArchive } from './archives';
-import { createInstall, getDataset, getItemPhotos, type Install, restoreArchive } from './installs';
+import { createInstall, getDataset, getItemPhotos, restoreArchive } from './installs';
 
 const LATER = '2027-01-03T08:00:00.000Z';
 const LOCAL_PHOTO = Uint8Array.of(1, 1, 1);
@@ -12,7 +13,7 @@ const LOCAL_PHOTOS = { 'photos/local.jpg': LOCAL_PHOTO };
 const BACKUP_ITEM = buildItem({ photoUri: 'photos/backup.jpg' });
 const BACKUP_PHOTOS = { 'photos/backup.jpg': BACKUP_PHOTO };
 
-function getPhotoFiles({ services }: Install): Uint8Array[] {
+function getPhotoFiles({ services }: TestStore): Uint8Array[] {
   return [...services.photoStore.documentFiles.values()];
 }
 
@@ -105,7 +106,7 @@ describe.each([
   {
     cause: 'a full disk',
     expectedError: 'ENOSPC',
-    interruptRestore: ({ services }: Install): void => services.photoStore.setDiskFull(true),
+    interruptRestore: ({ services }: TestStore): void => services.photoStore.setDiskFull(true),
   },
 ])('$cause after the first photo', ({ expectedError, interruptRestore }) => {
   const archive = buildArchive(
@@ -113,7 +114,7 @@ describe.each([
     BACKUP_PHOTOS,
   );
 
-  function restoreWithInterruption(install: Install): Promise<unknown> {
+  function restoreWithInterruption(install: TestStore): Promise<unknown> {
     return restoreArchive(install, archive, (fraction) => {
       if (fraction > 0.5) {
         interruptRestore(install);

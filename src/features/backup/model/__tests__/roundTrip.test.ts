@@ -4,16 +4,11 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { CATEGORIES, DIRECTIONS, REMINDER_KINDS } from '@/domain/item';
 import { APPEARANCES } from '@/domain/settings';
 import { buildSettings } from '@test/builders';
+import type { TestStore } from '@test/createTestStore';
 
 import { exportBackup } from '../exportThunks';
 import { ignoreProgress } from './archives';
-import {
-  createInstall,
-  getItemPhotos,
-  type Install,
-  loadStoredDataset,
-  restoreArchive,
-} from './installs';
+import { createInstall, getItemPhotos, loadStoredDataset, restoreArchive } from './installs';
 
 const PERSON_IDS = ['person-1', 'person-2', 'person-3'];
 const ZIP_SIGNATURES = ['PK\x01\x02', 'PK\x03\x04', 'PK\x05\x06', 'PK\x06\x07', 'PK\x07\x08'];
@@ -87,7 +82,7 @@ const installContent = fc.record({
 });
 
 /** Leaves out what belongs to one device: file names, notification ids and the permission flag. */
-async function loadPortableContent(install: Install): Promise<unknown> {
+async function loadPortableContent(install: TestStore): Promise<unknown> {
   const { items, people, settings } = await loadStoredDataset(install);
   return {
     items: items.map((item) => ({ ...item, photoUri: undefined, notificationId: undefined })),

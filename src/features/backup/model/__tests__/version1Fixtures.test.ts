@@ -1,19 +1,19 @@
 import { readFileSync } from 'node:fs';
 
+import { createDatasetRepository } from '@/store/persistence/datasetRepository';
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
+import type { TestStore } from '@test/createTestStore';
 import expectedDataset from '@test/fixtures/v1/dataset.json';
 import chunkedStorage from '@test/fixtures/v1/storage-chunked.json';
 import plainStorage from '@test/fixtures/v1/storage-plain.json';
 
-import { createDatasetRepository } from '@/store/persistence/datasetRepository';
-
-import { createInstall, getDataset, getItemPhotos, type Install, restoreArchive } from './installs';
+import { createInstall, getDataset, getItemPhotos, restoreArchive } from './installs';
 
 function readFixture(fileName: string): Uint8Array {
   return Uint8Array.from(readFileSync(`test/fixtures/v1/${fileName}`));
 }
 
-async function restoreFixture(fileName: string): Promise<Install> {
+async function restoreFixture(fileName: string): Promise<TestStore> {
   const install = await createInstall();
   await restoreArchive(install, readFixture(fileName));
   return install;

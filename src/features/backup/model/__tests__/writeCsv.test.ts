@@ -1,8 +1,8 @@
-import { createFakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
-import { buildDataset, buildItem, buildMoneyItem, buildPerson } from '@test/builders';
 import { parse } from 'papaparse';
 
 import type { Dataset } from '@/domain/dataset';
+import { createFakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
+import { buildDataset, buildItem, buildMoneyItem, buildPerson } from '@test/builders';
 
 import { writeCsv } from '../writeCsv';
 import { ignoreProgress } from './archives';

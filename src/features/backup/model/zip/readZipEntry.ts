@@ -90,7 +90,7 @@ function createInflater(onOutput: (chunk: Uint8Array) => void): (chunk: Uint8Arr
     try {
       inflate.push(chunk);
     } catch (error) {
-      throw new RestoreError('damaged', 'entry has an invalid deflate stream', { cause: error });
+      throw new RestoreError('damaged', 'inflating the entry failed', { cause: error });
     }
   };
 }
