@@ -1,20 +1,13 @@
-import { codes as listCurrencyCodes } from 'currency-codes';
-
+import { isCurrencyMarker } from './currencyMarker';
 import { normalizeDigits } from './digits';
 
 const MAX_AMOUNT_MINOR = 100_000_000;
 const MAX_INPUT_LENGTH = 40;
 
-// Letters are accepted only as a known currency marker, so that "20k" is refused, not read as 20.
-const CURRENCY_MARKER = [
-  '[a-z]{0,3}\\p{Sc}',
-  '(?:kr|zł|Kč|Ft|lei|лв|руб|грн|Rs|Rp|RM|Fr|TL|R)\\.?',
-  ...listCurrencyCodes(),
-].join('|');
-const AMOUNT_PATTERN = new RegExp(
-  `^(?:${CURRENCY_MARKER})? ?([\\d.,' ]+?) ?(?:${CURRENCY_MARKER})?$`,
-  'iu',
-);
+// Captures the prefix, the number and the suffix. A dot after a letter ends the prefix: "Rs.50" is 50.
+const AMOUNT_PATTERN = /^(\D*[\p{L}\p{M}/]\.|\D*?) ?([.,]?\d(?:[\d.,' ]*[\d.,])?) ?(\D*)$/u;
+// These letters are currency symbols too, but "20k" or "2 M€" must not be read as 20 or 2.
+const MULTIPLIER_SUFFIX_PATTERN = /^[gklm](?!\p{L})/iu;
 // Groups of three digits, or of two before the last group as in India, with one kind of separator.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 
@@ -28,6 +21,11 @@ export type AmountError = 'empty' | 'notANumber' | 'notPositive' | 'tooManyDecim
 export type AmountResult =
   { isValid: true; amountMinor: number } | { isValid: false; error: AmountError };
 
+interface DecimalDigits {
+  integerDigits: string;
+  fractionDigits: string;
+}
+
 /** Parses typed or pasted text into hundredths, without floating-point arithmetic. */
 export function parseAmount(text: string, separators: NumberSeparators): AmountResult {
   const trimmedText = text.trim();
@@ -35,22 +33,20 @@ export function parseAmount(text: string, separators: NumberSeparators): AmountR
     return { isValid: false, error: 'empty' };
   }
   if (trimmedText.length > MAX_INPUT_LENGTH) {
-    return { isValid: false, error: 'tooLarge' };
+    return { isValid: false, error: /^\d+$/.test(trimmedText) ? 'tooLarge' : 'notANumber' };
   }
 
-  const signedText = normalizeNumberText(trimmedText);
-  const unsignedText = signedText.replace(/^(\D*)[-−–]/, '$1');
-  const numberText = AMOUNT_PATTERN.exec(unsignedText)?.[1] ?? '';
-  const { integerText, fractionText } = splitAtDecimalMark(numberText, separators);
-  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER_PATTERN.test(integerText);
-  if (!/\d/.test(numberText) || !isIntegerValid || !/^\d*$/.test(fractionText)) {
+  const signedText = normalizeAmountText(trimmedText);
+  const unsignedText = signedText.replace(/^(\D*)-/, '$1');
+  const digits = extractDigits(unsignedText, separators);
+  if (digits === null) {
     return { isValid: false, error: 'notANumber' };
   }
-  if (fractionText.length > 2) {
+  if (digits.fractionDigits.length > 2) {
     return { isValid: false, error: 'tooManyDecimals' };
   }
 
-  const amountMinor = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(2, '0'));
+  const amountMinor = Number(digits.integerDigits + digits.fractionDigits.padEnd(2, '0'));
   if (amountMinor === 0 || unsignedText !== signedText) {
     return { isValid: false, error: 'notPositive' };
   }
@@ -60,30 +56,54 @@ export function parseAmount(text: string, separators: NumberSeparators): AmountR
   return { isValid: true, amountMinor };
 }
 
-/** Maps digits, spaces, apostrophes and the Arabic separators to their ASCII equivalents. */
-function normalizeNumberText(text: string): string {
-  return normalizeDigits(text).replace(/\s+/g, ' ').replace(/[’٬]/g, "'").replace(/٫/g, '.');
+/** Maps digits and punctuation to ASCII, and regional notations to plain decimal numbers. */
+function normalizeAmountText(text: string): string {
+  const asciiText = normalizeDigits(text)
+    .replace(/\s+/g, ' ')
+    .replace(/[‘’٬]/g, "'")
+    .replace(/[٫。]/g, '.')
+    .replace(/،/g, ',')
+    .replace(/[−–—]/g, '-')
+    .trim();
+  // "20,-", "20:-" and "20/-" are whole amounts, and "12€50" is 12.50.
+  return asciiText.replace(/(\d)[.,:/]-+(?=$| )/, '$1').replace(/(\d)[€$](\d\d)(?=$| )/, '$1.$2');
+}
+
+/** Returns null unless `text` is one number, with nothing but currency markers around it. */
+function extractDigits(text: string, separators: NumberSeparators): DecimalDigits | null {
+  const [, prefix = '', numberText, suffix = ''] = AMOUNT_PATTERN.exec(text) ?? [];
+  const affixes = [prefix, suffix].filter((affix) => affix !== '');
+  const hasValidAffixes =
+    affixes.every(isCurrencyMarker) && !MULTIPLIER_SUFFIX_PATTERN.test(suffix);
+  if (numberText === undefined || !hasValidAffixes) {
+    return null;
+  }
+  // A locale can group money differently from other numbers: de-AT writes "1 234" but "€ 1.234".
+  const moneyGroupingSeparator = separators.decimalSeparator === ',' ? '.' : ',';
+  return splitAtDecimalMark(
+    numberText,
+    affixes.length > 0 ? moneyGroupingSeparator : separators.groupingSeparator,
+  );
 }
 
 /**
  * Keypads differ, so the last comma or dot is the decimal mark in every locale. The exceptions are a
- * mark that repeats, and the locale's grouping separator in a grouped integer such as en-US "1,234".
+ * mark that repeats, and `groupingSeparator` in a grouped integer such as en-US "1,234".
  */
-function splitAtDecimalMark(
-  numberText: string,
-  { groupingSeparator }: NumberSeparators,
-): { integerText: string; fractionText: string } {
+function splitAtDecimalMark(numberText: string, groupingSeparator: string): DecimalDigits | null {
   const markIndex = Math.max(numberText.lastIndexOf('.'), numberText.lastIndexOf(','));
   const mark = numberText.charAt(markIndex);
   const isRepeated = numberText.indexOf(mark) !== markIndex;
-  const isLocaleGrouping = mark === groupingSeparator && GROUPED_INTEGER_PATTERN.test(numberText);
-  if (markIndex === -1 || isRepeated || isLocaleGrouping) {
-    return { integerText: numberText, fractionText: '' };
-  }
-  return {
-    integerText: numberText.slice(0, markIndex),
-    fractionText: numberText.slice(markIndex + 1),
-  };
+  const isGrouping = mark === groupingSeparator && GROUPED_INTEGER_PATTERN.test(numberText);
+  const integerLength =
+    markIndex === -1 || isRepeated || isGrouping ? numberText.length : markIndex;
+
+  const integerText = numberText.slice(0, integerLength);
+  const fractionDigits = numberText.slice(integerLength + 1);
+  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER_PATTERN.test(integerText);
+  return isIntegerValid && /^\d*$/.test(fractionDigits)
+    ? { integerDigits: integerText.replace(/\D/g, ''), fractionDigits }
+    : null;
 }
 
 /** Returns the text for an input field, which `parseAmount` reads back as `amountMinor`. */

@@ -1,8 +1,14 @@
 const DIGIT_PATTERN = /\p{Nd}/u;
 
-/** Converts full-width characters and the decimal digits of every script to ASCII. */
+/**
+ * Converts full-width characters and the decimal digits of every script to ASCII, and removes
+ * invisible characters such as the bidirectional marks around a formatted number.
+ */
 export function normalizeDigits(text: string): string {
-  return text.normalize('NFKC').replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
 }
 
 /** Unicode encodes each script's digits consecutively from zero, and such runs can be adjacent. */

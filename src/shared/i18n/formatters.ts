@@ -54,13 +54,31 @@ function createAmountFormatter(languageTag: string): Formatters['formatAmount'] 
     const cacheKey = `${currency}:${hasFraction}`;
     let numberFormat = numberFormats.get(cacheKey);
     if (numberFormat === undefined) {
-      // A currency without decimals, such as JPY, would otherwise round a stored fraction away.
-      const digits = hasFraction ? { minimumFractionDigits: 2, maximumFractionDigits: 2 } : {};
-      numberFormat = new Intl.NumberFormat(languageTag, { style: 'currency', currency, ...digits });
+      numberFormat = createCurrencyFormat(languageTag, currency, hasFraction);
       numberFormats.set(cacheKey, numberFormat);
     }
     return numberFormat.format(amountMinor / 100);
   };
+}
+
+/**
+ * Amounts are hundredths in every currency, so they show two decimals, also in a currency that has
+ * three. Only a whole amount in a currency without decimals, such as JPY, shows none.
+ */
+function createCurrencyFormat(
+  languageTag: string,
+  currency: string,
+  hasFraction: boolean,
+): Intl.NumberFormat {
+  const options = { style: 'currency', currency } as const;
+  const defaultFormat = new Intl.NumberFormat(languageTag, options);
+  return !hasFraction && defaultFormat.resolvedOptions().maximumFractionDigits === 0
+    ? defaultFormat
+    : new Intl.NumberFormat(languageTag, {
+        ...options,
+        minimumFractionDigits: 2,
+        maximumFractionDigits: 2,
+      });
 }
 
 // Dates and times are formatted in UTC from their fields: after a time zone change, Hermes's Date
