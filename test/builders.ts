@@ -1,3 +1,4 @@
+import { addDays } from '@/domain/calendarDate';
 import type { Contact } from '@/domain/contact';
 import type { Dataset } from '@/domain/dataset';
 import type { Item } from '@/domain/item';
@@ -35,6 +36,23 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
 
 export function buildMoneyItem(overrides: Partial<Item> = {}): Item {
   return buildItem({ category: 'money', title: '', amountMinor: 2000, ...overrides });
+}
+
+/** `localTime` is `YYYY-MM-DDTHH:mm` in the current time zone. The item is due on that day. */
+export function buildItemWithReminder(localTime: string, overrides: Partial<Item> = {}): Item {
+  return buildItem({
+    dueOn: localTime.slice(0, 10),
+    reminderKind: 'day0',
+    reminderAt: new Date(localTime).toISOString(),
+    ...overrides,
+  });
+}
+
+/** Returns `item-1`, `item-2` and so on, with reminders at 09:00 daily from 1 February 2027. */
+export function buildItemsWithDailyReminders(itemCount: number): Item[] {
+  return Array.from({ length: itemCount }, (_value, index) =>
+    buildItemWithReminder(`${addDays('2027-02-01', index)}T09:00`, { id: `item-${index + 1}` }),
+  );
 }
 
 export function buildPerson(overrides: Partial<Person> = {}): Person {
