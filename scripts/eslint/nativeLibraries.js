@@ -1,24 +1,25 @@
-const ADAPTERS = ['src/services/device/**'];
-
-/** Each library that a service wraps, and the files that may import it. */
-const IMPORTERS_BY_LIBRARY = {
-  '@notifee/react-native': ADAPTERS,
-  '@react-native-async-storage/async-storage': ADAPTERS,
-  '@react-native-community/datetimepicker': ADAPTERS,
-  '@sentry/react-native': ADAPTERS,
-  'expo-camera': ADAPTERS,
-  'expo-constants': ADAPTERS,
-  'expo-contacts': ADAPTERS,
-  'expo-crypto': ADAPTERS,
-  'expo-file-system': ADAPTERS,
-  'expo-haptics': ADAPTERS,
-  'expo-image-manipulator': ['src/services/photoCompression.ts'],
-  'expo-image-picker': ADAPTERS,
-  'expo-localization': ADAPTERS,
-  'expo-sharing': ADAPTERS,
-  'expo-splash-screen': ADAPTERS,
-  'expo-system-ui': ADAPTERS,
+/** The files in src/services that wrap a native library. No other file may import it. */
+const LIBRARIES_BY_ADAPTER = {
+  'device/createDeviceServices': [
+    '@react-native-async-storage/async-storage',
+    'expo-constants',
+    'expo-crypto',
+  ],
+  'device/deviceCamera': ['expo-camera'],
+  'device/deviceContactSource': ['expo-contacts'],
+  'device/{deviceCrashReporter,crashEvent}': ['@sentry/react-native'],
+  'device/deviceDatePicker': ['@react-native-community/datetimepicker'],
+  'device/{deviceDocumentStore,devicePhotoStore,copyToUserDirectory}': ['expo-file-system'],
+  'device/deviceLocaleSource': ['expo-localization'],
+  'device/devicePhotoPicker': ['expo-image-picker'],
+  'device/{deviceScheduler,notification*}': ['@notifee/react-native'],
+  'device/deviceShareService': ['expo-sharing'],
+  'device/deviceSystemUi': ['expo-haptics', 'expo-splash-screen', 'expo-system-ui'],
+  'device/fileOperations': ['expo-crypto', 'expo-file-system'],
+  photoCompression: ['expo-image-manipulator'],
 };
+
+const NATIVE_LIBRARIES = [...new Set(Object.values(LIBRARIES_BY_ADAPTER).flat())];
 
 const COMMON_PATTERNS = [
   {
@@ -37,31 +38,24 @@ const FRAMEWORK_PATTERN = {
   message: 'src/domain contains pure rules and imports no UI or state framework.',
 };
 
-/** Returns the restricted import patterns for `importer`, or for any other file when omitted. */
-function getRestrictedPatterns(importer) {
-  const libraryPatterns = Object.entries(IMPORTERS_BY_LIBRARY)
-    .filter(([, importers]) => !importers.includes(importer))
-    .map(([library, importers]) => ({
-      group: [library],
-      message: `Use its service. Allowed importers: ${importers.join(', ')}.`,
-    }));
-  return [...COMMON_PATTERNS, ...libraryPatterns];
+function createLibraryPattern(allowedLibraries = []) {
+  return {
+    group: NATIVE_LIBRARIES.filter((library) => !allowedLibraries.includes(library)),
+    message: 'Use its service. Only the adapters in scripts/eslint/nativeLibraries.js import it.',
+  };
 }
 
-function createImportRules(patterns) {
-  return { 'no-restricted-imports': ['error', { patterns }] };
+/** A later config entry replaces a rule's options, so every entry includes `COMMON_PATTERNS`. */
+function createImportRules(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns: [...COMMON_PATTERNS, ...patterns] }] };
 }
 
-// A later entry replaces the rule's options, so each entry repeats the common patterns.
 const nativeLibraryConfig = [
-  { rules: createImportRules(getRestrictedPatterns()) },
-  {
-    files: ['src/domain/**'],
-    rules: createImportRules([...getRestrictedPatterns(), FRAMEWORK_PATTERN]),
-  },
-  ...[...new Set(Object.values(IMPORTERS_BY_LIBRARY).flat())].map((importer) => ({
-    files: [importer],
-    rules: createImportRules(getRestrictedPatterns(importer)),
+  { rules: createImportRules(createLibraryPattern()) },
+  { files: ['src/domain/**'], rules: createImportRules(createLibraryPattern(), FRAMEWORK_PATTERN) },
+  ...Object.entries(LIBRARIES_BY_ADAPTER).map(([adapter, libraries]) => ({
+    files: [`src/services/${adapter}.{ts,tsx}`],
+    rules: createImportRules(createLibraryPattern(libraries)),
   })),
 ];
 
