@@ -6,8 +6,6 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { DARK_COLORS, LIGHT_COLORS } from './src/shared/theme/colors';
 
-type Plugins = NonNullable<ExpoConfig['plugins']>;
-
 const APPLICATION_ID = 'com.backby.app';
 
 const CAMERA_USAGE = 'Take a photo of something you lent or borrowed, to keep with its record.';
@@ -21,14 +19,6 @@ function getBuildNumber(semanticVersion: string): number {
     throw new Error(`version must be MAJOR.MINOR.PATCH, each below 1000: "${semanticVersion}"`);
   }
   return semanticVersion.split('.').reduce((total, part) => total * 1000 + Number(part), 0);
-}
-
-/** Sentry's plugin adds a source map upload that fails the release build without a token. */
-function getSentryPlugins(): Plugins {
-  if (!process.env.SENTRY_AUTH_TOKEN) {
-    return [];
-  }
-  return ['@sentry/react-native/expo'];
 }
 
 const config: ExpoConfig = {
@@ -113,7 +103,8 @@ const config: ExpoConfig = {
     './plugins/withAndroidBackupRules.ts',
     ['./plugins/withAndroidResources.ts', { sourceDirectory: 'assets/android' }],
     ['./plugins/withAsyncStorageSize.ts', { megabytes: 128 }],
-    ...getSentryPlugins(),
+    // This plugin adds a source map upload, which fails a release build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 

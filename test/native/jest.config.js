@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/native'],
+  testTimeout: 120_000,
+};
