@@ -71,6 +71,9 @@ export function createDatasetRepository(keyValueStore: KeyValueStore): DatasetRe
     async deleteDataset() {
       hasItemsKey = false;
       referablePeople = [];
+      // Emptying the items first means that an interrupted deletion leaves no item without its
+      // person. The removals run even if this write fails, as it does on a full disk.
+      await Promise.allSettled([storedItems.writeData([])]);
       await storedSettings.removeData();
       await storedPeople.removeData();
       await storedItems.removeData();
