@@ -5,7 +5,11 @@ import type { KeyValueStore } from '@/services/keyValueStore';
 
 import { NewerFormatError, StorageReadError, StorageWriteError } from './storageErrors';
 
-const envelopeSchema = z.object({ formatVersion: z.int().positive(), data: z.unknown() });
+// `formatVersion` is the only field that a newer format is known to have.
+const envelopeSchema = z.object({
+  formatVersion: z.int().positive(),
+  data: z.unknown().optional(),
+});
 
 /** The versioned JSON value of one storage key. */
 export interface StoredValue<Data> {
