@@ -16,9 +16,9 @@ export function registerListeners(
     actionCreator: datasetLoaded,
     effect: async (action, { dispatch, extra }) => {
       dispatch(refreshReminderTimes());
+      void dispatch(syncReminders());
       // A failed cleanup loses nothing, and the next launch repeats it.
       await Promise.allSettled([
-        dispatch(syncReminders()),
         extra.photoCleanup.deleteOrphanedPhotos(action.payload.items),
         extra.services.documentStore.deleteTemporaryFiles(),
       ]);

@@ -1,10 +1,10 @@
 import { getStartOfNextDay } from '@/domain/calendarDate';
 
 import { environmentRead, readEnvironment } from './environmentSlice';
-import { loadData } from './persistence/persistenceThunks';
+import { loadData, saveData } from './persistence/persistenceThunks';
 import { refreshReminderTimes } from './reminders/reminderThunks';
 import { syncReminders } from './reminders/syncReminders';
-import { selectToday } from './selectors';
+import { selectHasSaveFailed, selectToday } from './selectors';
 import type { AppThunk } from './storeTypes';
 
 /**
@@ -27,6 +27,10 @@ export function startApp(): AppThunk<() => void> {
       dispatch(environmentRead(readEnvironment(services)));
       dispatch(refreshReminderTimes());
       void dispatch(syncReminders());
+      // The user may have left the app in order to free disk space.
+      if (selectHasSaveFailed(getState())) {
+        void dispatch(saveData());
+      }
       cancelMidnightTimer();
       cancelMidnightTimer = setMidnightTimer();
     }
