@@ -18,6 +18,8 @@ export const SIZES = {
   chip: 40,
   badge: 22,
   addButton: 60,
+  swipeAction: 120,
+  summaryTile: 130,
   shutterButton: 72,
   categoryTileMinWidth: 80,
   compactScreenWidth: 360,
