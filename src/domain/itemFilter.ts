@@ -11,3 +11,11 @@ export function matchesFilter(item: Item, filter: ItemFilter): boolean {
     (filter.status === 'all' || item.status === filter.status)
   );
 }
+
+/** Changes only the parts of `filter` that exclude `item`. */
+export function adjustFilterToInclude(filter: ItemFilter, item: Item): ItemFilter {
+  return {
+    direction: filter.direction === item.direction ? filter.direction : 'all',
+    status: filter.status === 'all' ? 'all' : item.status,
+  };
+}

@@ -1,15 +1,48 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRootNavigation } from '@/shared/navigation/routes';
+import { AddButton } from '@/shared/ui/AddButton';
+import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
+import { selectHomeFilter } from '@/store/homeFilterSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectItems } from '@/store/selectors';
+
+import { HomeHeader } from '../components/home/HomeHeader';
+import { HomeList } from '../components/home/HomeList';
+import { SearchHeader } from '../components/home/SearchHeader';
+import { selectIsSearchOpen } from '../model/homeSelectors';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const hasItems = useAppSelector((state) => selectItems(state).length > 0);
+  const isSearchOpen = useAppSelector(selectIsSearchOpen);
+  const direction = useAppSelector((state) => selectHomeFilter(state).direction);
 
+  function openForm(): void {
+    navigation.navigate('ItemForm', direction === 'all' ? {} : { direction });
+  }
+
+  if (!hasItems) {
+    return (
+      <Screen>
+        <Header title={t('common.appName')} />
+        <EmptyState
+          title={t('home.empty.title')}
+          message={t('home.empty.message')}
+          action={{ label: t('common.add'), icon: 'add-outline', onPress: openForm }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <Header title={t('common.appName')} />
+      {isSearchOpen ? <SearchHeader /> : <HomeHeader />}
+      <HomeList />
+      <AddButton label={t('home.addItem')} onPress={openForm} />
     </Screen>
   );
 }

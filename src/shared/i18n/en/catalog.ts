@@ -1,6 +1,9 @@
 import { backup } from './backup';
 import { common } from './common';
 import { currency } from './currency';
+import { home } from './home';
+import { item } from './item';
+import { itemDetail } from './itemDetail';
 import { itemForm } from './itemForm';
 import { notification } from './notification';
 import { people } from './people';
@@ -12,6 +15,9 @@ export const catalog = {
   backup,
   common,
   currency,
+  home,
+  item,
+  itemDetail,
   itemForm,
   notification,
   people,
