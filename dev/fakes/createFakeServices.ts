@@ -1,8 +1,8 @@
 import type { DeviceContact } from '@/services/contactSource';
 import type { DeviceLocale } from '@/services/localeSource';
 import type { Services } from '@/services/services';
+import { SAMPLE_CONTACTS } from '@dev/data/sampleContacts';
 
-import { SAMPLE_CONTACTS } from '../data/sampleContacts';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createFakeClock, type FakeClock } from './fakeClock';

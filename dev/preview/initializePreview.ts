@@ -1,8 +1,8 @@
 import type { Dataset } from '@/domain/dataset';
 import { createDatasetRepository } from '@/store/persistence/datasetRepository';
+import { generateDataset } from '@dev/data/generateDataset';
+import { createSampleDataset } from '@dev/data/sampleDataset';
 
-import { generateDataset } from '../data/generateDataset';
-import { createSampleDataset } from '../data/sampleDataset';
 import { parsePreviewParameters, type PreviewParameters } from './previewParameters';
 import { readPreviewState, writePreviewState } from './previewState';
 import { createPreviewServices, type PreviewServices } from './services/createPreviewServices';

@@ -1,6 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
-import type { PreviewServices } from '../services/createPreviewServices';
+import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
 
 const dateTimeFormat = new Intl.DateTimeFormat('en-US', {
   weekday: 'short',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { resetPreview } from '../initializePreview';
-import type { PreviewServices } from '../services/createPreviewServices';
+import { resetPreview } from '@dev/preview/initializePreview';
+import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
+
 import { ClockControls } from './ClockControls';
 import { PermissionControls } from './PermissionControls';
 

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { DisplayedNotification, FakeScheduler } from '../../fakes/fakeScheduler';
+import type { DisplayedNotification, FakeScheduler } from '@dev/fakes/fakeScheduler';
+import { previewIdGenerator } from '@dev/preview/services/previewIdGenerator';
 
 const MAX_BANNER_COUNT = 3;
 
@@ -20,7 +21,7 @@ export function NotificationBanners({
   useEffect(
     () =>
       scheduler.onDisplay((notification) => {
-        const banner = { ...notification, id: crypto.randomUUID() };
+        const banner = { ...notification, id: previewIdGenerator.createId() };
         setBanners((previous) => [banner, ...previous].slice(0, MAX_BANNER_COUNT));
       }),
     [scheduler],

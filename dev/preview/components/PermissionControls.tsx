@@ -1,10 +1,9 @@
 import { type ReactElement, useId, useSyncExternalStore } from 'react';
 
 import type { ContactPermissionStatus } from '@/services/contactSource';
-
-import type { ContactPermissionAnswer } from '../../fakes/fakeContactSource';
-import type { FakePermission } from '../../fakes/fakePermission';
-import type { PreviewServices } from '../services/createPreviewServices';
+import type { ContactPermissionAnswer } from '@dev/fakes/fakeContactSource';
+import type { FakePermission } from '@dev/fakes/fakePermission';
+import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
 
 const STATUS_LABELS: Record<ContactPermissionStatus, string> = {
   undetermined: 'Ask',

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { InlineDatePickerProps } from '@/services/datePicker';
+import { assertValidLimits, computePickedValue, toTimeText } from '@dev/fakes/datePickerValue';
 
-import { assertValidLimits, computePickedValue, toTimeText } from '../../fakes/datePickerValue';
 import { MonthGrid } from './MonthGrid';
 
 export function PreviewDatePicker({

@@ -1,7 +1,8 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { PreviewServices } from '../services/createPreviewServices';
+import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
+
 import { ControlPanel } from './ControlPanel';
 import { NotificationBanners } from './NotificationBanners';
 import { ShareSheet } from './ShareSheet';

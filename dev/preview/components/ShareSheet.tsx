@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { FakeShareService, SharedContent } from '../../fakes/fakeShareService';
-import { downloadFile } from '../services/browserFiles';
+import type { FakeShareService, SharedContent } from '@dev/fakes/fakeShareService';
+import { downloadFile } from '@dev/preview/services/browserFiles';
+
 import { SystemSheet } from './SystemSheet';
 
 export function ShareSheet({

@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactElement, useSyncExternalStore } from 'react';
 
-import { toTimeText } from '../../fakes/datePickerValue';
-import type { PreviewClock } from '../services/previewClock';
+import { toTimeText } from '@dev/fakes/datePickerValue';
+import type { PreviewClock } from '@dev/preview/services/previewClock';
 
 export function SystemBars({ clock }: { clock: PreviewClock }): ReactElement {
   const timeText = useSyncExternalStore(clock.onTick, () => toTimeText(clock.getNow()));

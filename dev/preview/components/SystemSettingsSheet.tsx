@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { PreviewServices } from '../services/createPreviewServices';
+import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
+
 import { PermissionControls } from './PermissionControls';
 import { SystemSheet } from './SystemSheet';
 

@@ -1,4 +1,4 @@
-import type { ExportedFile } from '../../fakes/fakeDocumentStore';
+import type { ExportedFile } from '@dev/fakes/fakeDocumentStore';
 
 /** Resolves to null when the user cancels. `accept` is the attribute of a file input. */
 export function openFileChooser(accept = ''): Promise<File | null> {

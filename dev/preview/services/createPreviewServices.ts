@@ -1,25 +1,26 @@
 import type { Camera } from '@/services/camera';
 import type { PhotoPicker } from '@/services/photoPicker';
 import type { Services } from '@/services/services';
+import { generateContacts } from '@dev/data/generateContacts';
+import { SAMPLE_CONTACTS } from '@dev/data/sampleContacts';
+import { createFakeAppLifecycle, type FakeAppLifecycle } from '@dev/fakes/fakeAppLifecycle';
+import { createFakeContactSource, type FakeContactSource } from '@dev/fakes/fakeContactSource';
+import type { FakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
+import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
+import { createFakeLocaleSource, type FakeLocaleSource } from '@dev/fakes/fakeLocaleSource';
+import type { FakePermission } from '@dev/fakes/fakePermission';
+import { createFakeScheduler, type FakeScheduler } from '@dev/fakes/fakeScheduler';
+import { createFakeShareService, type FakeShareService } from '@dev/fakes/fakeShareService';
+import { createFakeSystemSettings, type FakeSystemSettings } from '@dev/fakes/fakeSystemSettings';
 
 import packageJson from '../../../package.json';
-import { generateContacts } from '../../data/generateContacts';
-import { SAMPLE_CONTACTS } from '../../data/sampleContacts';
-import { createFakeAppLifecycle, type FakeAppLifecycle } from '../../fakes/fakeAppLifecycle';
-import { createFakeContactSource, type FakeContactSource } from '../../fakes/fakeContactSource';
-import type { FakeDocumentStore } from '../../fakes/fakeDocumentStore';
-import { createFakeKeyValueStore } from '../../fakes/fakeKeyValueStore';
-import { createFakeLocaleSource, type FakeLocaleSource } from '../../fakes/fakeLocaleSource';
-import type { FakePermission } from '../../fakes/fakePermission';
-import { createFakeScheduler, type FakeScheduler } from '../../fakes/fakeScheduler';
-import { createFakeShareService, type FakeShareService } from '../../fakes/fakeShareService';
-import { createFakeSystemSettings, type FakeSystemSettings } from '../../fakes/fakeSystemSettings';
 import { PreviewDatePicker } from '../components/PreviewDatePicker';
 import type { PreviewParameters } from '../previewParameters';
 import { readPreviewState, writePreviewState } from '../previewState';
 import { createPreviewCamera } from './previewCamera';
 import { createPreviewClock, type PreviewClock } from './previewClock';
 import { createPreviewDocumentStore } from './previewDocumentStore';
+import { previewIdGenerator } from './previewIdGenerator';
 import { createPreviewKeyValueStore, type PreviewKeyValueStore } from './previewKeyValueStore';
 import { createPreviewPhotoPicker } from './previewPhotoPicker';
 import { createPreviewPhotoStore, type PreviewPhotoStore } from './previewPhotoStore';
@@ -78,7 +79,7 @@ export async function createPreviewServices(
     crashReporter: { isEnabled: false, reportError: (error) => console.error(error) },
     datePicker: { presentation: 'inline', InlinePicker: PreviewDatePicker },
     documentStore,
-    idGenerator: { createId: () => crypto.randomUUID() },
+    idGenerator: previewIdGenerator,
     keyValueStore: isPersistent ? createPreviewKeyValueStore() : createFakeKeyValueStore(),
     localeSource: createFakeLocaleSource({ languageTag: locale, currencyCode: currency }),
     photoPicker: createPreviewPhotoPicker(photoStore, parameters.photos),

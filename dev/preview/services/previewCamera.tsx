@@ -1,12 +1,12 @@
 import { type ReactElement, useImperativeHandle } from 'react';
 
 import type { Camera, ViewfinderProps } from '@/services/camera';
-
 import {
   createFakePermission,
   type FakePermission,
   type PermissionAnswer,
-} from '../../fakes/fakePermission';
+} from '@dev/fakes/fakePermission';
+
 import { getPictureUrl, renderPicture } from './pictures';
 import type { PreviewPhotoStore } from './previewPhotoStore';
 

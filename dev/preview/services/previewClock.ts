@@ -1,5 +1,6 @@
-import { createEmitter } from '../../fakes/emitter';
-import { createFakeClock, type FakeClock } from '../../fakes/fakeClock';
+import { createEmitter } from '@dev/fakes/emitter';
+import { createFakeClock, type FakeClock } from '@dev/fakes/fakeClock';
+
 import { readPreviewState, writePreviewState } from '../previewState';
 
 const TICK_INTERVAL_MILLISECONDS = 200;

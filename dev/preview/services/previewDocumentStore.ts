@@ -1,4 +1,5 @@
-import { createFakeDocumentStore, type FakeDocumentStore } from '../../fakes/fakeDocumentStore';
+import { createFakeDocumentStore, type FakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
+
 import { downloadFile, openFileChooser } from './browserFiles';
 
 /** Saves by download and picks through the browser's file chooser. */

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStore } from '@/services/keyValueStore';
+import { createFailureInjector, type FailureControls } from '@dev/fakes/failureInjector';
 
-import { createFailureInjector, type FailureControls } from '../../fakes/failureInjector';
 import { isPreviewStateKey } from '../previewState';
 
 export type PreviewKeyValueStore = KeyValueStore & FailureControls<keyof KeyValueStore>;

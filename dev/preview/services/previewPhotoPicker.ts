@@ -1,10 +1,10 @@
 import type { PhotoPicker } from '@/services/photoPicker';
-
 import {
   createFakePermission,
   type FakePermission,
   type PermissionAnswer,
-} from '../../fakes/fakePermission';
+} from '@dev/fakes/fakePermission';
+
 import { openFileChooser } from './browserFiles';
 import type { PreviewPhotoStore } from './previewPhotoStore';
 

@@ -3,6 +3,8 @@ import * as database from 'idb-keyval';
 import { compressPhoto } from '@/services/photoCompression';
 import type { PhotoStore } from '@/services/photoStore';
 
+import { previewIdGenerator } from './previewIdGenerator';
+
 /** An image fails to load from this URI without a network request. */
 const MISSING_FILE_URI = 'data:,';
 
@@ -40,7 +42,7 @@ export async function createPreviewPhotoStore(isPersistent: boolean): Promise<Pr
   }
 
   async function addPhoto(blob: Blob): Promise<string> {
-    const photoUri = `photos/${crypto.randomUUID()}.jpg`;
+    const photoUri = `photos/${previewIdGenerator.createId()}.jpg`;
     if (isPersistent) {
       await database.set(photoUri, blob);
     }

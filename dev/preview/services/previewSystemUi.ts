@@ -1,6 +1,5 @@
 import type { SystemUi } from '@/services/system';
-
-import { createFakeSystemUi } from '../../fakes/fakeSystemUi';
+import { createFakeSystemUi } from '@dev/fakes/fakeSystemUi';
 
 /** The preview's style sheets use `light-dark()`, so they follow `color-scheme`. */
 export function createPreviewSystemUi(): SystemUi {
