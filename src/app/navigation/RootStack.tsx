@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactNode } from 'react';
 
+import { CameraScreen } from '@/features/items/screens/CameraScreen';
 import { ItemDetailScreen } from '@/features/items/screens/ItemDetailScreen';
 import { ItemFormScreen } from '@/features/items/screens/ItemFormScreen';
 import { PersonDetailScreen } from '@/features/people/screens/PersonDetailScreen';
@@ -17,6 +18,7 @@ export const RootStack = memo(function RootStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+      <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="PersonPicker" component={PersonPickerScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAX_QUANTITY } from '@/domain/item';
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
+import { FieldError } from '@/shared/ui/FieldError';
+import { GroupedRow } from '@/shared/ui/GroupedRow';
+import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { useAppSelector, useFormatters } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+
+import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
+import type { DraftPhoto } from '../../hooks/useDraftPhoto';
+import type { ItemForm } from '../../hooks/useItemForm';
+import { useReminderPicker } from '../../hooks/useReminderPicker';
+import { QuantityStepper } from '../QuantityStepper';
+
+interface DetailRowsProps {
+  form: ItemForm;
+  photo: DraftPhoto;
+}
+
+export function DetailRows({
+  form: { draft, errors, updateDraft },
+  photo,
+}: DetailRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { formatDateWithWeekday } = useFormatters();
+  const { pickCalendarDate } = useDatePicker();
+  const { pickReminder } = useReminderPicker(updateDraft);
+  const today = useAppSelector(selectToday);
+  const borrowedOnLabel = t(`common.direction.${draft.direction}.date`);
+  const hasPhoto = photo.imageUri !== null || photo.isImporting;
+
+  async function pickBorrowedDate(): Promise<void> {
+    const borrowedOn = await pickCalendarDate({ title: borrowedOnLabel, value: draft.borrowedOn });
+    if (borrowedOn !== null) {
+      updateDraft((current) => ({ ...current, borrowedOn }));
+    }
+  }
+
+  return (
+    <RowGroup>
+      <GroupedRow
+        icon="notifications-outline"
+        label={t('itemForm.reminder')}
+        value={
+          draft.dueOn === null
+            ? t('itemForm.reminderNeedsDueDate')
+            : t(`common.reminderKind.${draft.reminderKind}`)
+        }
+        isDisabled={draft.dueOn === null}
+        onPress={() => void pickReminder(draft)}
+      />
+      <RowError message={errors.reminderKind} />
+      <GroupedRow
+        icon="calendar-outline"
+        label={borrowedOnLabel}
+        value={
+          draft.borrowedOn === today ? t('common.today') : formatDateWithWeekday(draft.borrowedOn)
+        }
+        onPress={() => void pickBorrowedDate()}
+      />
+      <RowError message={errors.borrowedOn} />
+      {draft.category !== 'money' && (
+        <GroupedRow
+          icon="layers-outline"
+          label={t('itemForm.quantity')}
+          accessory={
+            <View style={styles.stepper}>
+              <QuantityStepper
+                value={draft.quantityText}
+                maximum={MAX_QUANTITY}
+                onChangeText={(quantityText) =>
+                  updateDraft((current) => ({ ...current, quantityText }))
+                }
+              />
+            </View>
+          }
+        />
+      )}
+      <RowError message={errors.quantityText} />
+      <GroupedRow
+        icon="camera-outline"
+        label={t('photo.title')}
+        value={t(hasPhoto ? 'photo.changeValue' : 'common.add')}
+        accessory={hasPhoto ? <DraftPhotoThumbnail photo={photo} /> : undefined}
+        isDisabled={photo.isImporting}
+        onPress={photo.openMenu}
+      />
+    </RowGroup>
+  );
+}
+
+function RowError({ message }: { message: string | undefined }): ReactNode {
+  const styles = useStyles(createStyles);
+
+  return message === undefined ? null : (
+    <View style={styles.error}>
+      <FieldError message={message} />
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  stepper: { paddingVertical: spacing.xs },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));
