@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TONES } from '@/shared/theme/tones';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
@@ -10,11 +10,15 @@ import { Text } from '@/shared/ui/Text';
 import type { RestoreSummary } from '../model/planRestore';
 
 const COUNT_KEYS = ['newCount', 'updatedCount', 'unchangedCount'] as const;
+/** Three tiles share a row at the default text size, and wrap as the text grows. */
+const TILE_WIDTH_PERCENTAGE = 30;
 
 export function RestoreCounts({ summary }: { summary: RestoreSummary }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = `${TILE_WIDTH_PERCENTAGE * fontScale}%` as const;
 
   return (
     <View style={styles.row}>
@@ -29,7 +33,7 @@ export function RestoreCounts({ summary }: { summary: RestoreSummary }): ReactNo
             accessible
             role="group"
             aria-label={t('backup.restore.countName', { label, value })}
-            style={[styles.tile, { backgroundColor: colors[background] }]}
+            style={[styles.tile, { flexBasis, backgroundColor: colors[background] }]}
           >
             <Text variant="headline" color={foreground} isTabular>
               {t('backup.restore.count', { value })}
@@ -49,8 +53,6 @@ const createStyles = defineStyles(({ radii, spacing }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '31%',
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },

@@ -67,8 +67,9 @@ export async function forEachWithProgress<Value>(
   processValue: (value: Value, reportValueProgress: ReportProgress) => Promise<void>,
 ): Promise<void> {
   for (const [index, value] of values.entries()) {
-    const end = (index + 1) / values.length;
-    await processValue(value, scaleProgress(reportProgress, index / values.length, end));
-    await reportProgress(end);
+    const start = index / values.length;
+    await reportProgress(start);
+    await processValue(value, scaleProgress(reportProgress, start, (index + 1) / values.length));
   }
+  await reportProgress(1);
 }

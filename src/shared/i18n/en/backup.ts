@@ -8,7 +8,7 @@ export const backup = {
   photoCount_other: '{{count, number}} photos',
   recordsAndPhotos: '{{records}} and {{photos}}',
   destination: { directory: 'Save to a folder', share: 'Share' },
-  exportEmptyMessage: 'Add something you lent or borrowed first.',
+  exportEmptyMessage: 'Once you add something you lent or borrowed, you can save a copy here.',
   exportFailedMessage:
     'Check that your phone has free space, or choose another place. Your records have not changed.',
   zip: {
