@@ -2,7 +2,7 @@ export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, 
 
 export const RADII = { input: 12, thumbnail: 14, button: 16, card: 20, summary: 24, pill: 999 };
 
-export const BORDER_WIDTHS = { thin: 1, medium: 1.5, thick: 3 };
+export const BORDER_WIDTHS = { thin: 1, medium: 1.5, focus: 2, thick: 3 };
 
 export const ICON_SIZES = { xs: 14, sm: 18, md: 20, lg: 24, xl: 32, xxl: 44 };
 

@@ -14,7 +14,7 @@ export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactNod
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.cell, isFirst && styles.first, isLast ? styles.last : styles.overlap]}>
       {children}
       {!isLast && <View style={styles.divider} />}
     </View>
@@ -39,12 +39,14 @@ const createStyles = defineStyles(({ borderWidths, colors, radii, sizes, spacing
     borderBottomStartRadius: radii.card,
     borderBottomEndRadius: radii.card,
   },
+  // FlashList ignores a 1-pixel error in an estimated row height, which would show as a gap.
+  overlap: { paddingBottom: borderWidths.thin, marginBottom: -borderWidths.thin },
   divider: {
     position: 'absolute',
     // Aligns with the text of a ListRow.
     start: spacing.md + sizes.thumbnail + spacing.md,
     end: spacing.md,
-    bottom: 0,
+    bottom: borderWidths.thin,
     height: borderWidths.thin,
     backgroundColor: colors.divider,
   },

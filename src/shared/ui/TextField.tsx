@@ -92,10 +92,10 @@ const createStyles = defineStyles(({ borderWidths, colors, radii, sizes, spacing
   },
   // An outline thickens the border without moving the text.
   focused: {
-    borderColor: colors.accent,
     outlineColor: colors.accent,
     outlineStyle: 'solid',
-    outlineWidth: borderWidths.thin,
+    outlineWidth: borderWidths.focus,
+    outlineOffset: -borderWidths.focus,
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

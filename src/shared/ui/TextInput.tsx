@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -22,6 +23,8 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
 
   return (
     <NativeTextInput
+      // iOS takes the cursor's colour from selectionColor. Android would draw an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent })}
       cursorColor={colors.accent}
       selectionHandleColor={colors.accent}
       keyboardAppearance={colorScheme}
