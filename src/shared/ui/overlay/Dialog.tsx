@@ -61,14 +61,14 @@ export function Dialog({
 
 const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
   dialog: { maxWidth: sizes.dialogMaxWidth, borderRadius: radii.summary },
-  content: { gap: spacing.md, padding: spacing.xl },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   // wrap-reverse puts the primary action on top when the buttons do not fit side by side.
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
+    padding: spacing.xl,
+    paddingTop: spacing.md,
   },
   action: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -1,36 +1,25 @@
 import { type ReactNode, useId, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 
-import { defineStyles, useStyles } from '@/shared/theme/useStyles';
-
-import { FADE_IN_FROM_BELOW } from '../animations';
-import { useAnnouncement } from '../useAnnouncement';
 import { useOverlayController } from './overlayContext';
-
-interface OverlayProps {
-  /** The accessible name. */
-  label: string;
-  position: 'bottom' | 'center';
-  onDismiss: (() => void) | undefined;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
+import { OverlayPanel, type OverlayPanelProps } from './OverlayPanel';
+import { useSnackbarController } from '../snackbar/snackbarContext';
 
 /**
  * A portal: while mounted, it shows `children` in a modal panel inside `OverlayProvider`. They
  * receive the provider's contexts, which exclude navigation and the calling screen's own.
  */
-export function Overlay(props: OverlayProps): ReactNode {
+export function Overlay(props: OverlayPanelProps): ReactNode {
   const { setLayer, removeLayer } = useOverlayController();
+  const { hideSnackbar } = useSnackbarController();
   const id = useId();
 
   useLayoutEffect(() => {
+    // Both would cover the panel.
     Keyboard.dismiss();
+    hideSnackbar();
     return () => removeLayer(id);
-  }, [id, removeLayer]);
+  }, [hideSnackbar, id, removeLayer]);
 
   useLayoutEffect(() => {
     setLayer({ id, content: <OverlayPanel {...props} />, onDismiss: props.onDismiss });
@@ -38,49 +27,3 @@ export function Overlay(props: OverlayProps): ReactNode {
 
   return null;
 }
-
-function OverlayPanel({ label, position, onDismiss, style, children }: OverlayProps): ReactNode {
-  const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  useAnnouncement(label);
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, styles[position], { paddingTop: insets.top }]}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID="overlay-backdrop"
-        onPress={onDismiss}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={onDismiss}
-        entering={FADE_IN_FROM_BELOW}
-        style={[styles.panel, style]}
-      >
-        {children}
-      </Animated.View>
-    </KeyboardAvoidingView>
-  );
-}
-
-const createStyles = defineStyles(({ colors, spacing }) => ({
-  container: { flex: 1, alignItems: 'center', overflow: 'hidden' },
-  bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
-  backdrop: { backgroundColor: colors.scrim },
-  panel: {
-    flexShrink: 1,
-    width: '100%',
-    marginTop: spacing.lg,
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-  },
-}));

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { FADE_IN, FADE_OUT } from '../animations';
+import { FADE_OUT } from '../animations';
 import type { OverlayLayer } from './overlayContext';
 
 interface OverlayStackProps {
@@ -35,7 +35,7 @@ export function OverlayStack({ layers, children }: OverlayStackProps): ReactNode
         <Animated.View
           key={layer.id}
           aria-hidden={layer !== topLayer}
-          entering={FADE_IN}
+
           exiting={FADE_OUT}
           style={StyleSheet.absoluteFill}
         >

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 
 import { Snackbar } from './Snackbar';
 import { SnackbarContext, type SnackbarController, type SnackbarRequest } from './snackbarContext';
@@ -18,6 +18,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
       showSnackbar(request) {
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, request }));
       },
+      hideSnackbar() {
+        setSnackbar(null);
+      },
       addOffset(height) {
         setBottomOffset((offset) => offset + height);
         return () => setBottomOffset((offset) => offset - height);
@@ -25,7 +28,6 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
     }),
     [],
   );
-  const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
   return (
     <SnackbarContext value={controller}>
@@ -35,7 +37,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           key={snackbar.key}
           {...snackbar.request}
           bottomOffset={bottomOffset}
-          onHide={hideSnackbar}
+          onHide={controller.hideSnackbar}
         />
       )}
     </SnackbarContext>

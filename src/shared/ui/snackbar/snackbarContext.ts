@@ -10,6 +10,7 @@ export interface SnackbarRequest {
 export interface SnackbarController {
   /** Replaces the visible snackbar, if there is one. */
   showSnackbar: (request: SnackbarRequest) => void;
+  hideSnackbar: () => void;
   /** Raises the snackbar by `height` until the returned function is called. */
   addOffset: (height: number) => () => void;
 }

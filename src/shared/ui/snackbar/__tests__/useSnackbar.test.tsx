@@ -6,6 +6,7 @@ import { pressButton } from '@test/interactions';
 import { renderUiHook } from '@test/renderUi';
 
 import type { LabeledAction } from '../../Button';
+import { useDialog } from '../../overlay/useDialog';
 import { useSnackbar } from '../useSnackbar';
 
 const UNDO_ACTION = { label: 'Undo', onPress: () => undefined };
@@ -68,4 +69,13 @@ test('an action can show the next snackbar', async () => {
   await pressButton(user, 'Undo');
 
   expect(screen.getByText('Undone')).toBeOnTheScreen();
+});
+
+test('opening an overlay hides the snackbar', async () => {
+  const { result } = renderUiHook(() => ({ showSnackbar: useSnackbar(), ...useDialog() }));
+  await runAndFlush(() => result.showSnackbar({ message: 'Saved' }));
+
+  await runAndFlush(() => void result.showAlert({ title: 'Restored' }));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });
