@@ -3,9 +3,10 @@ import { existsSync, readFileSync } from 'node:fs';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 import { PNG } from 'pngjs';
 
+import { version } from '../../package.json';
+
 import { getMergedPermissions } from './androidPermissions';
 import { setUpNativeProject } from './nativeProject';
-import { version } from '../../package.json';
 
 const { Manifest, Properties } = AndroidConfig;
 

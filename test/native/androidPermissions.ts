@@ -4,8 +4,9 @@ import path from 'node:path';
 import { type AndroidConfig, XML } from 'expo/config-plugins';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { PROJECT_ROOT } from './nativeProject';
 import { packages } from '../../package-lock.json';
+
+import { PROJECT_ROOT } from './nativeProject';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 

@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs';
 import plist from '@expo/plist';
 import { PNG } from 'pngjs';
 
-import { setUpNativeProject } from './nativeProject';
 import { version } from '../../package.json';
+
+import { setUpNativeProject } from './nativeProject';
 
 const XCODE_PROJECT_FILE = 'Backby.xcodeproj/project.pbxproj';
 
