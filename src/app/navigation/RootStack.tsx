@@ -4,6 +4,8 @@ import { memo, type ReactNode } from 'react';
 import { CameraScreen } from '@/features/items/screens/CameraScreen';
 import { ItemDetailScreen } from '@/features/items/screens/ItemDetailScreen';
 import { ItemFormScreen } from '@/features/items/screens/ItemFormScreen';
+import { LinkContactScreen } from '@/features/people/screens/LinkContactScreen';
+import { MergePersonScreen } from '@/features/people/screens/MergePersonScreen';
 import { PersonDetailScreen } from '@/features/people/screens/PersonDetailScreen';
 import { PersonPickerScreen } from '@/features/people/screens/PersonPickerScreen';
 import type { RootStackParamList } from '@/shared/navigation/routes';
@@ -22,6 +24,8 @@ export const RootStack = memo(function RootStack(): ReactNode {
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="PersonPicker" component={PersonPickerScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
+      <Stack.Screen name="LinkContact" component={LinkContactScreen} />
+      <Stack.Screen name="MergePerson" component={MergePersonScreen} />
     </Stack.Navigator>
   );
 });

@@ -27,6 +27,8 @@ export type RootStackParamList = {
   ItemDetail: { itemId: string };
   PersonPicker: { direction: Direction };
   PersonDetail: { personId: string };
+  LinkContact: { personId: string };
+  MergePerson: { personId: string };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,18 +3,23 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { View } from 'react-native';
 
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
-import { CardCell } from '@/shared/ui/CardCell';
 import { List } from '@/shared/ui/List';
 import { SectionHeader } from '@/shared/ui/SectionHeader';
 
-import { buildSectionRows, type Section, type SectionRow } from '../model/sectionRows';
+import {
+  buildSectionRows,
+  type CellPosition,
+  type Section,
+  type SectionRow,
+} from '../model/sectionRows';
 
 interface SectionedListProps<Entry> extends Pick<
   FlashListProps<Entry>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
 > {
   sections: Section<Entry>[];
-  renderEntry: (entry: Entry) => ReactNode;
+  /** Returns a `CardCell` for `position`. */
+  renderEntry: (entry: Entry, position: CellPosition) => ReactElement;
   /** The list scrolls to the top whenever this changes. */
   query?: string;
 }
@@ -42,11 +47,7 @@ export function SectionedList<Entry extends { id: string }>({
         </View>
       );
     }
-    return (
-      <CardCell isFirst={row.isFirst} isLast={row.isLast}>
-        {renderEntry(row.entry)}
-      </CardCell>
-    );
+    return renderEntry(row.entry, { isFirst: row.isFirst, isLast: row.isLast });
   }
 
   return (

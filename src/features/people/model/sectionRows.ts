@@ -5,9 +5,14 @@ export interface Section<Entry> {
   entries: Entry[];
 }
 
+export interface CellPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 export type SectionRow<Entry> =
   | { kind: 'header'; sectionKey: string; title: string }
-  | { kind: 'entry'; sectionKey: string; entry: Entry; isFirst: boolean; isLast: boolean };
+  | ({ kind: 'entry'; sectionKey: string; entry: Entry } & CellPosition);
 
 /** Flattens `sections` for a virtualised list. A section without entries has no header. */
 export function buildSectionRows<Entry>(sections: Section<Entry>[]): SectionRow<Entry>[] {

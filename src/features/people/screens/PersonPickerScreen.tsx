@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '@/shared/navigation/routes';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
+import { CardCell } from '@/shared/ui/CardCell';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { useAsyncAction } from '@/shared/ui/useAsyncAction';
@@ -68,7 +69,7 @@ export function PersonPickerScreen({
       />
       <SectionedList
         sections={sections}
-        renderEntry={renderEntry}
+        renderEntry={(entry, position) => <CardCell {...position}>{renderEntry(entry)}</CardCell>}
         query={input.text}
         ListHeaderComponent={
           <>
