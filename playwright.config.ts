@@ -22,7 +22,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`,
+    command: `npm run serve:preview -- --port ${port} --quiet`,
     url: baseURL,
   },
 });
