@@ -6,6 +6,7 @@ import { useDialog } from '@/shared/ui/overlay/useDialog';
 
 import type { ItemForm } from './useItemForm';
 import { usePhotoMenu } from './usePhotoMenu';
+import { usePhotoSource } from './usePhotoSource';
 import { discardCacheFile, importPhoto } from '../model/photoFiles';
 
 export interface DraftPhoto {
@@ -13,6 +14,7 @@ export interface DraftPhoto {
   imageUri: string | null;
   isImporting: boolean;
   openMenu: () => void;
+  handleLoadError: () => void;
 }
 
 /** Owns the draft's cache file. `capturedPhotoUri` is the camera screen's latest result. */
@@ -26,7 +28,8 @@ export function useDraftPhoto(
   const [isImporting, startImport] = useTransition();
   const isMountedRef = useRef(false);
   const { photoUri, photoCacheUri } = draft;
-  const imageUri = photoCacheUri ?? (photoUri && photoStore.resolveUri(photoUri));
+  const storedPhoto = usePhotoSource(photoUri);
+  const imageUri = photoCacheUri ?? storedPhoto.uri;
 
   function replacePhoto(cacheUri: string | null): void {
     updateDraft((current) => ({ ...current, photoUri: null, photoCacheUri: cacheUri }));
@@ -78,5 +81,5 @@ export function useDraftPhoto(
     onPick: attachPhoto,
     onRemove: () => replacePhoto(null),
   });
-  return { imageUri, isImporting, openMenu };
+  return { imageUri, isImporting, openMenu, handleLoadError: storedPhoto.handleError };
 }

@@ -9,6 +9,7 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useDialog } from '@/shared/ui/overlay/useDialog';
 import { useAppDispatch } from '@/store/hooks';
 
+import { useSavedItemNotice } from './useSavedItemNotice';
 import { saveDraft } from '../model/saveDraft';
 
 /**
@@ -24,6 +25,7 @@ export function useSaveOrDiscard(
   const navigation = useRootNavigation();
   const { systemUi } = useServices();
   const { showAlert, showConfirmation } = useDialog();
+  const showSavedItemNotice = useSavedItemNotice();
   // A ref, because a second tap can arrive before the render that follows the first.
   const saveStatusRef = useRef<'unsaved' | 'saving' | 'saved'>('unsaved');
 
@@ -67,5 +69,6 @@ export function useSaveOrDiscard(
     systemUi.playLightHaptic();
     Keyboard.dismiss();
     navigation.goBack();
+    showSavedItemNotice(result.item);
   };
 }

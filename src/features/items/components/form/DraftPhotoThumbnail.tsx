@@ -27,6 +27,7 @@ export function DraftPhotoThumbnail({ photo }: { photo: DraftPhoto }): ReactNode
       accessibilityLabel=""
       source={{ uri: photo.imageUri }}
       cachePolicy="memory"
+      onError={photo.handleLoadError}
       style={styles.image}
     />
   );
