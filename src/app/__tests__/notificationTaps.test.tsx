@@ -43,6 +43,26 @@ test('Back returns to the screen that was open before the tap', async () => {
   expect(screen.getByRole('tab', { name: 'People' })).toBeSelected();
 });
 
+test('a tap over an open form keeps the typed text', async () => {
+  const { services, user } = await renderApp({ dataset });
+  await pressButton(user, 'Add item');
+  await user.type(screen.getByLabelText('Title'), 'Saw');
+
+  await tapNotification(services, 'item-1');
+  await pressButton(user, 'Back');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Saw');
+});
+
+test('a tap closes an open sheet', async () => {
+  const { services, user } = await renderApp({ dataset });
+  await pressButton(user, 'Status filter');
+
+  await tapNotification(services, 'item-1');
+
+  expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
+});
+
 test('a tap for a deleted item returns to Home', async () => {
   const { services, user } = await renderApp({ dataset });
   await pressTab(user, 'People');
