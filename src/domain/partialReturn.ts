@@ -51,8 +51,14 @@ function validateReturnDate(
   return returnedOn < item.borrowedOn && returnedOn !== today ? 'beforeBorrowedDate' : null;
 }
 
-/** The entry that covers the remainder marks `item` returned and is not listed. */
+/**
+ * The entry that covers the remainder marks `item` returned and is not listed. An entry whose id is
+ * already listed is ignored.
+ */
 export function recordPartialReturn(item: Item, partialReturn: PartialReturn): Item {
+  if (item.partialReturns.some((entry) => entry.id === partialReturn.id)) {
+    return item;
+  }
   if (partialReturn.quantity >= getOutstandingQuantity(item)) {
     return markReturned(item, partialReturn.returnedOn);
   }

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { CameraScreen } from '@/features/items/screens/CameraScreen';
 import { ItemDetailScreen } from '@/features/items/screens/ItemDetailScreen';
 import { ItemFormScreen } from '@/features/items/screens/ItemFormScreen';
+import { PhotoViewerScreen } from '@/features/items/screens/PhotoViewerScreen';
 import { LinkContactScreen } from '@/features/people/screens/LinkContactScreen';
 import { MergePersonScreen } from '@/features/people/screens/MergePersonScreen';
 import { PersonDetailScreen } from '@/features/people/screens/PersonDetailScreen';
@@ -22,6 +23,11 @@ export const RootStack = memo(function RootStack(): ReactNode {
       <Stack.Screen name="ItemForm" component={ItemFormScreen} />
       <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="PersonPicker" component={PersonPickerScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="LinkContact" component={LinkContactScreen} />

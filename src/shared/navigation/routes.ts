@@ -25,6 +25,7 @@ export type RootStackParamList = {
   };
   Camera: undefined;
   ItemDetail: { itemId: string };
+  PhotoViewer: { itemId: string };
   PersonPicker: { direction: Direction };
   PersonDetail: { personId: string };
   LinkContact: { personId: string };

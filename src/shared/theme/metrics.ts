@@ -19,6 +19,7 @@ export const SIZES = {
   badge: 22,
   addButton: 60,
   swipeAction: 120,
+  actionTile: 64,
   summaryTile: 130,
   shutterButton: 72,
   categoryTileMinWidth: 80,

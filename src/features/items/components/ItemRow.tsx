@@ -8,6 +8,7 @@ import type { SwipeAction } from '@/shared/ui/SwipeActionPanel';
 import { SwipeRow } from '@/shared/ui/SwipeRow';
 
 import { useItemActions } from '../hooks/useItemActions';
+
 import { ItemRowContent } from './ItemRowContent';
 
 interface ItemRowProps {

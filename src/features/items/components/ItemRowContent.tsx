@@ -13,6 +13,7 @@ import { useAppSelector, useFormatters } from '@/store/hooks';
 import { selectPersonName, selectToday } from '@/store/selectors';
 
 import { formatTitleSuffix, getStatusBadge } from '../model/itemText';
+
 import { ItemThumbnail } from './ItemThumbnail';
 
 // Only the note beside an amount is truncated. Item detail shows all of it.

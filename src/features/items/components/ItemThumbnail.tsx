@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 
 import type { Item } from '@/domain/item';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { CategoryIcon } from '@/shared/ui/CategoryIcon';
+import { Photo } from '@/shared/ui/Photo';
 
 import { usePhotoSource } from '../hooks/usePhotoSource';
 
@@ -18,18 +18,7 @@ export function ItemThumbnail({ item }: ItemThumbnailProps): ReactNode {
   if (uri === null) {
     return <CategoryIcon category={item.category} />;
   }
-  return (
-    <Image
-      testID="item-thumbnail"
-      accessibilityLabel=""
-      source={{ uri }}
-      recyclingKey={uri}
-      // The default disk cache would keep a copy of a photo after its item is deleted.
-      cachePolicy="memory"
-      onError={handleError}
-      style={styles.thumbnail}
-    />
-  );
+  return <Photo testID="item-thumbnail" uri={uri} onError={handleError} style={styles.thumbnail} />;
 }
 
 const createStyles = defineStyles(({ colors, radii, sizes }) => ({

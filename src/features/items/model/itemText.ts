@@ -1,6 +1,12 @@
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getDueState } from '@/domain/dueState';
-import { getDisplayQuantity, isMoneyItem, type Item } from '@/domain/item';
+import {
+  getDisplayQuantity,
+  getOriginalQuantity,
+  getOutstandingQuantity,
+  isMoneyItem,
+  type Item,
+} from '@/domain/item';
 import type { Formatters } from '@/shared/i18n/formatters';
 import { i18n } from '@/shared/i18n/i18n';
 import type { Tone } from '@/shared/theme/tones';
@@ -41,4 +47,13 @@ export function formatTitleSuffix(item: Item): string {
 /** Formats `quantity` as an amount for a money item, and as a number of units otherwise. */
 export function formatQuantity(item: Item, quantity: number, formatters: Formatters): string {
   return isMoneyItem(item) ? formatters.formatAmount(quantity, item.currency) : String(quantity);
+}
+
+/** Returns `2 of 5 still out` or `$30.00 of $50.00 left`. */
+export function formatRemainder(item: Item, formatters: Formatters): string {
+  const key = isMoneyItem(item) ? 'outstandingAmount' : 'outstandingUnits';
+  return i18n.t(`itemDetail.progress.${key}`, {
+    outstanding: formatQuantity(item, getOutstandingQuantity(item), formatters),
+    original: formatQuantity(item, getOriginalQuantity(item), formatters),
+  });
 }

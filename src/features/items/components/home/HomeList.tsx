@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 
 import { selectVisibleItems } from '../../model/homeSelectors';
 import { ItemRow } from '../ItemRow';
+
 import { HomeListHeader } from './HomeListHeader';
 import { NoMatchesState } from './NoMatchesState';
 

@@ -6,6 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 
 import { selectHasReminders, selectIsSearchOpen } from '../../model/homeSelectors';
 import { NotificationPermissionBanner } from '../NotificationPermissionBanner';
+
 import { FilterBar } from './FilterBar';
 import { SummaryCard } from './SummaryCard';
 
