@@ -11,10 +11,6 @@ export const ui = {
   tabs: { home: 'Home', people: 'People', settings: 'Settings' },
   itemDeleted: 'That item has been deleted.',
   saveFailed: { message: "Couldn't save. Try again.", retry: 'Retry' },
-  loadFailed: {
-    title: "Couldn't open your records",
-    message: 'Nothing has been changed or deleted.',
-  },
   crash: {
     title: 'Something went wrong',
     message: "Backby couldn't show this screen. Your saved records are safe.",
