@@ -4,6 +4,7 @@ import { i18n } from '@/shared/i18n/i18n';
 import { datasetLoaded } from '../datasetSlice';
 import { selectDataset, selectHasSaveFailed, selectLoadStatus } from '../selectors';
 import type { AppThunk } from '../storeTypes';
+
 import { loadFailed, saveFailed, saveSucceeded } from './persistenceSlice';
 import { NewerFormatError } from './storageErrors';
 

@@ -6,6 +6,7 @@ import { getReminderTimeOfDay } from '@/domain/settings';
 import { recordsUpserted, settingsUpdated } from '../datasetSlice';
 import { selectDataset, selectSettings } from '../selectors';
 import type { AppThunk } from '../storeTypes';
+
 import { selectNotificationPermission } from './reminderSelectors';
 import { schedulerStatusRead } from './remindersSlice';
 import { syncReminders } from './syncReminders';

@@ -13,6 +13,7 @@ import {
   selectSettings,
 } from '../selectors';
 import type { AppThunk, RootState } from '../storeTypes';
+
 import { buildNotification } from './buildNotification';
 import { schedulerStatusRead, syncFinished } from './remindersSlice';
 

@@ -1,9 +1,10 @@
 import { buildItemWithReminder } from '@test/builders';
 
-import { launchWithItems, listScheduledTimes } from './scheduleTestUtils';
 import { settingsUpdated } from '../../datasetSlice';
 import { markItemsReturned } from '../../itemThunks';
 import { changeReminderTimeOfDay } from '../reminderThunks';
+
+import { launchWithItems, listScheduledTimes } from './scheduleTestUtils';
 
 const FOLLOW_UPS_ON = { overdueFollowUpsEnabled: true };
 const itemDueToday = buildItemWithReminder('2027-01-07T09:00');

@@ -1,11 +1,12 @@
 import { buildDataset, buildItemWithReminder, buildSettings } from '@test/builders';
 import { createTestStore, type TestStore, type TestStoreOptions } from '@test/createTestStore';
 
-import { listScheduled } from './scheduleTestUtils';
 import { markItemsReturned } from '../../itemThunks';
 import { selectItems } from '../../selectors';
 import { selectNotificationPermission } from '../reminderSelectors';
 import { requestNotificationPermissionOnce } from '../reminderThunks';
+
+import { listScheduled } from './scheduleTestUtils';
 
 const dataset = buildDataset({ items: [buildItemWithReminder('2027-01-10T09:00')] });
 

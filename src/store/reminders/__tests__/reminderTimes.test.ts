@@ -1,9 +1,10 @@
 import { buildDataset, buildItemWithReminder } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
 
-import { launchWithItems, listScheduledTimes } from './scheduleTestUtils';
 import { selectItems } from '../../selectors';
 import { changeReminderTimeOfDay } from '../reminderThunks';
+
+import { launchWithItems, listScheduledTimes } from './scheduleTestUtils';
 
 describe('changeReminderTimeOfDay at noon on 7 January', () => {
   test.each([

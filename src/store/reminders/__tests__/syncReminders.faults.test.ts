@@ -1,11 +1,12 @@
 import { buildItemWithReminder } from '@test/builders';
 import type { TestStore } from '@test/createTestStore';
 
-import { launchWithItems, listScheduled, listSchedulerWrites } from './scheduleTestUtils';
 import { recordsUpserted } from '../../datasetSlice';
 import { markItemsReturned } from '../../itemThunks';
 import { selectItems } from '../../selectors';
 import { selectExactAlarmStatus, selectHasReminderFailed } from '../reminderSelectors';
+
+import { launchWithItems, listScheduled, listSchedulerWrites } from './scheduleTestUtils';
 
 const drill = buildItemWithReminder('2027-01-10T09:00', { id: 'drill' });
 const saw = buildItemWithReminder('2027-01-11T09:00', { id: 'saw' });

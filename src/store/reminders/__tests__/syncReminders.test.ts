@@ -1,15 +1,16 @@
 import { buildItemsWithDailyReminders, buildItemWithReminder, buildPerson } from '@test/builders';
 import { suspendNextCall } from '@test/suspendNextCall';
 
+import { itemDeleted, recordsUpserted } from '../../datasetSlice';
+import { markItemsReturned, reopenItems } from '../../itemThunks';
+import { selectItems } from '../../selectors';
+
 import {
   launchWithItems,
   listScheduled,
   listScheduledTimes,
   listSchedulerWrites,
 } from './scheduleTestUtils';
-import { itemDeleted, recordsUpserted } from '../../datasetSlice';
-import { markItemsReturned, reopenItems } from '../../itemThunks';
-import { selectItems } from '../../selectors';
 
 const drill = buildItemWithReminder('2027-01-10T09:00');
 
