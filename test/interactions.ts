@@ -32,3 +32,8 @@ export async function submitDatePicker(user: User, value: string): Promise<void>
   fireEvent.changeText(await screen.findByLabelText('Date picker'), value);
   await pressButton(user, 'Done');
 }
+
+/** Replaces the text of an input in one event, as a paste does. */
+export async function enterText(label: string, text: string): Promise<void> {
+  await runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}

@@ -59,3 +59,7 @@ export async function advanceClockBy(services: FakeServices, durationMs: number)
 export async function tapNotification(services: FakeServices, itemId: string): Promise<void> {
   await runAndFlush(() => services.scheduler.tapNotification(itemId));
 }
+
+export function readStoredDataset(services: FakeServices): Promise<Dataset> {
+  return createDatasetRepository(services.keyValueStore).loadDataset();
+}
