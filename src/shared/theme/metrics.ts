@@ -21,6 +21,8 @@ export const SIZES = {
   swipeAction: 120,
   actionTile: 64,
   summaryTile: 130,
+  directionTile: 140,
+  directionButton: 150,
   shutterButton: 72,
   categoryTileMinWidth: 80,
   compactScreenWidth: 360,
