@@ -2,8 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions, PHONE_VIEWPORT } from './e2e/support/chromium';
 
-const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const baseURL = `http://127.0.0.1:${port}`;
+const host = '127.0.0.1';
+const port = process.env.PREVIEW_PORT ?? '4173';
+const baseURL = `http://${host}:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,7 +23,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npm run serve:preview -- --port ${port} --quiet`,
+    command: 'npm run serve:preview -- --quiet',
+    env: { HOST: host, PORT: port },
     url: baseURL,
   },
 });

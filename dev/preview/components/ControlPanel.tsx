@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { resetPreview } from '@dev/preview/initializePreview';
 import type { PreviewServices } from '@dev/preview/services/createPreviewServices';
 
+import { AppIcon } from './AppIcon';
 import { ClockControls } from './ClockControls';
 import { PermissionControls } from './PermissionControls';
 
@@ -31,7 +32,7 @@ export function ControlPanel({ services }: { services: PreviewServices }): React
       ref={showInTopLayer}
     >
       <header>
-        <img src="/icon.svg" alt="" />
+        <AppIcon size={44} />
         <div>
           <h2>Backby preview</h2>
           <p className="caption">The real app on a simulated phone</p>

@@ -4,6 +4,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import type { DisplayedNotification, FakeScheduler } from '@dev/fakes/fakeScheduler';
 import { previewIdGenerator } from '@dev/preview/services/previewIdGenerator';
 
+import { AppIcon } from './AppIcon';
+
 const MAX_BANNER_COUNT = 3;
 
 interface Banner extends DisplayedNotification {
@@ -46,7 +48,7 @@ export function NotificationBanners({
       {banners.map((banner) => (
         <div key={banner.id} className="notification">
           <button className="notification-content" onClick={() => openBanner(banner)}>
-            <img src="/icon.svg" alt="" />
+            <AppIcon size={38} />
             <span>
               <strong>{banner.title}</strong> {banner.body}
             </span>

@@ -87,10 +87,6 @@
     gap: 12px;
     padding: 16px 18px;
   }
-  header img {
-    width: 44px;
-    border-radius: 11px;
-  }
   section {
     display: grid;
     gap: 8px;

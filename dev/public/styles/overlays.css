@@ -31,10 +31,6 @@
   text-align: start;
   overflow-wrap: anywhere;
 
-  img {
-    width: 38px;
-    border-radius: 9px;
-  }
   strong {
     display: block;
   }
