@@ -100,8 +100,9 @@ export function ItemFormScreen({
   );
 }
 
-const createStyles = defineStyles(({ spacing }) => ({
-  content: { gap: spacing.sm },
+const createStyles = defineStyles(({ borderWidths, spacing }) => ({
+  // The padding keeps the first field's focus outline inside the scroll view.
+  content: { gap: spacing.sm, paddingTop: borderWidths.thin },
   details: { marginVertical: spacing.xs },
   saveButton: { flexGrow: 1, minWidth: '34%' },
 }));
