@@ -24,7 +24,6 @@ export const SIZES = {
   directionTile: 140,
   directionButton: 150,
   shutterButton: 72,
-  categoryTileMinWidth: 80,
   compactScreenWidth: 360,
   thumbnail: 48,
   thumbnailLarge: 64,

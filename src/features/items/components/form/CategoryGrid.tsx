@@ -32,7 +32,6 @@ export const CategoryGrid = memo(function CategoryGrid({
   const { width, fontScale } = useWindowDimensions();
   // Where space is short, the tiles lose their icons before the grid loses a column.
   const hasIcons = width / fontScale >= SIZES.compactScreenWidth;
-  const minWidth = SIZES.categoryTileMinWidth * fontScale;
 
   return (
     <View style={styles.field}>
@@ -40,15 +39,16 @@ export const CategoryGrid = memo(function CategoryGrid({
         {CATEGORIES.map((category) => {
           const { icon, tint } = CATEGORY_STYLES[category];
           return (
-            <Chip
-              key={category}
-              shape="tile"
-              label={t(`common.category.${category}`)}
-              leading={hasIcons ? <Icon name={icon} size="sm" tint={tint} /> : undefined}
-              isSelected={category === selectedCategory}
-              onPress={() => updateDraft((draft) => chooseCategory(draft, category, separators))}
-              style={[styles.tile, !hasIcons && styles.tileWithoutIcon, { minWidth }]}
-            />
+            <View key={category} style={styles.cell}>
+              <Chip
+                shape="tile"
+                label={t(`common.category.${category}`)}
+                leading={hasIcons ? <Icon name={icon} size="sm" tint={tint} /> : undefined}
+                isSelected={category === selectedCategory}
+                onPress={() => updateDraft((draft) => chooseCategory(draft, category, separators))}
+                style={[styles.tile, !hasIcons && styles.tileWithoutIcon]}
+              />
+            </View>
           );
         })}
       </View>
@@ -59,13 +59,9 @@ export const CategoryGrid = memo(function CategoryGrid({
 
 const createStyles = defineStyles(({ spacing }) => ({
   field: { gap: spacing.xs },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    marginVertical: -CHIP_HIT_SLOP,
-    paddingVertical: CHIP_HIT_SLOP,
-  },
-  tile: { flexGrow: 1, flexBasis: '30%', gap: spacing.xs, paddingEnd: 0 },
-  tileWithoutIcon: { justifyContent: 'center', paddingStart: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CHIP_HIT_SLOP },
+  // A label that needs more than a third of the width moves the next tile to a new row.
+  cell: { flexGrow: 1, minWidth: '33.3%', padding: CHIP_HIT_SLOP },
+  tile: { gap: spacing.xs, paddingEnd: 0 },
+  tileWithoutIcon: { justifyContent: 'center', paddingStart: spacing.xs, paddingEnd: spacing.xs },
 }));
