@@ -6,10 +6,15 @@ import { App } from '@/app/App';
 
 import { PreviewShell } from './preview/components/PreviewShell';
 import { StartupError } from './preview/components/StartupError';
-import { constrainViewportToBody } from './preview/constrainViewportToBody';
+import { constrainViewportToBody } from './preview/emulation/constrainViewportToBody';
+import { emulateTouchDrag } from './preview/emulation/emulateTouchDrag';
+import { preserveDocumentTitle } from './preview/emulation/preserveDocumentTitle';
 import { initializePreview } from './preview/initializePreview';
 
 constrainViewportToBody();
+emulateTouchDrag();
+preserveDocumentTitle();
+
 const servicesPromise = initializePreview(location.search);
 
 function Preview(): ReactElement {

@@ -13,6 +13,11 @@ function getPermissionOption(page: Page, permissionName: string, statusName: str
     .getByRole('radio', { name: statusName });
 }
 
+async function openItemForm(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Add item' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).click();
+}
+
 test('a phone-sized window has no control panel', async ({ page }) => {
   await openPreview(page);
 
@@ -35,6 +40,31 @@ test('a generated dataset leaves the stored photos unchanged', async ({ page }) 
   await openPreview(page);
 
   expect(await page.evaluate(() => fakeServices.photoStore.listPhotos())).toHaveLength(3);
+});
+
+test('a covered list does not mount all of its rows', async ({ page }) => {
+  await openPreview(page, { data: 1000 });
+
+  await openItemForm(page);
+
+  expect(await page.getByTestId('item-row').count()).toBeLessThan(50);
+});
+
+test('navigation does not change the document title', async ({ page }) => {
+  await openPreview(page);
+
+  await openItemForm(page);
+
+  await expect(page).toHaveTitle('Backby');
+});
+
+test('a mouse drag scrolls a row of chips', async ({ page }) => {
+  await openPreview(page);
+  await openItemForm(page);
+
+  await page.getByText('1 week', { exact: true }).dragTo(page.getByText('Pick', { exact: true }));
+
+  await expect(page.getByText('1 month', { exact: true })).toBeInViewport();
 });
 
 test('shared text appears in the share sheet', async ({ page }) => {
@@ -61,6 +91,14 @@ test.describe('in a wide window', () => {
     await openPreview(page);
 
     expect(await page.getByRole('main').boundingBox()).toMatchObject({ width: 390, height: 844 });
+  });
+
+  test('a sheet has the width of the phone screen', async ({ page }) => {
+    await openPreview(page);
+
+    await page.getByRole('button', { name: 'Status filter' }).click();
+
+    expect(await page.getByRole('dialog').boundingBox()).toMatchObject({ width: 390 });
   });
 
   test('"Advance to the next reminder" delivers it as a banner', async ({ page }) => {

@@ -32,12 +32,25 @@ body {
 }
 
 /*
- * The navigators hide a covered screen with `display: none`. FlashList then measures every row as
+ * The stack navigator hides a covered screen with `display: none`. FlashList then measures every row as
  * 0 high and mounts all of them.
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* An inactive tab is only moved behind the active one, where the keyboard could still focus it. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
+/* On a phone, a drag neither selects text nor picks up an image. */
+#root {
+  user-select: none;
+  img {
+    -webkit-user-drag: none;
+  }
 }
 
 /* A phone draws no focus ring inside a text input and reserves no width for a scroll bar. */

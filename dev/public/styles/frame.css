@@ -2,6 +2,8 @@
 @media (min-width: 800px) and (min-height: 500px) {
   :root {
     --screen-width: 390px;
+    --screen-height: min(844px, 100vh - 48px);
+    --screen-radius: 48px;
     --panel-width: 332px;
     --panel-gap: clamp(32px, 5vw, 64px);
     --screen-start: calc((100vw - var(--screen-width) - var(--panel-gap) - var(--panel-width)) / 2);
@@ -19,10 +21,21 @@
   /* `body` is the phone's screen. Containment keeps modals, which have fixed positions, inside it. */
   body {
     width: var(--screen-width);
-    height: min(844px, 100vh - 48px);
-    margin-inline-start: round(var(--screen-start), 1px) !important;
+    height: var(--screen-height);
+    margin-inline-start: var(--screen-start);
     contain: strict;
-    border-radius: 48px;
+    clip-path: inset(0 round var(--screen-radius));
+  }
+
+  /* The bezel. */
+  :root::before {
+    content: '';
+    position: absolute;
+    inset-inline-start: var(--screen-start);
+    width: var(--screen-width);
+    height: var(--screen-height);
+    border-radius: var(--screen-radius);
+    background: #05070d;
     box-shadow:
       0 0 0 10px #05070d,
       0 0 0 12px light-dark(#59647a, #3b475f),
@@ -35,6 +48,11 @@
   }
 }
 
+.system-bars {
+  color: var(--text);
+  pointer-events: none;
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;
@@ -44,7 +62,6 @@
   height: var(--inset-top);
   padding: 4px 10px 0;
   font: 16px var(--font-semibold);
-  pointer-events: none;
 }
 
 .camera-cutout {
@@ -64,8 +81,7 @@
   inset: auto 128px 8px;
   height: 5px;
   border-radius: 3px;
-  background: var(--text);
-  pointer-events: none;
+  background: currentColor;
 }
 
 .control-panel {
