@@ -18,6 +18,13 @@ export function parseDisplayName(text: string): DisplayNameResult {
   return { isValid: true, displayName };
 }
 
+/** Capitalizes each word of a search, whose keyboard does not. Text with a capital is unchanged. */
+export function capitalizeName(text: string): string {
+  return text === text.toLowerCase()
+    ? text.replace(/(^|\s)\S/gu, (start) => start.toUpperCase())
+    : text;
+}
+
 export function createManualPerson(id: string, displayName: string, now: Date): Person {
   return { id, displayName, contactId: null, phoneSuffix: null, createdAt: now.toISOString() };
 }

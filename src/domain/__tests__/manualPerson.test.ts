@@ -1,4 +1,4 @@
-import { parseDisplayName } from '../manualPerson';
+import { capitalizeName, parseDisplayName } from '../manualPerson';
 
 test.each([
   ['surrounding and repeated white space', '  Sam \n Lee ', 'Sam Lee'],
@@ -15,4 +15,11 @@ test.each([
   ['a'.repeat(61), 'tooLong'],
 ])('parseDisplayName refuses %j as %s', (text, error) => {
   expect(parseDisplayName(text)).toEqual({ isValid: false, error });
+});
+
+test.each([
+  [' émile durand', ' Émile Durand'],
+  ['Ana de la Cruz', 'Ana de la Cruz'],
+])('capitalizeName for %j returns %j', (text, expectedName) => {
+  expect(capitalizeName(text)).toBe(expectedName);
 });

@@ -4,12 +4,10 @@ import type { StyleProp, TextStyle } from 'react-native';
 
 import { getDebtor, type Balance } from '@/domain/balance';
 import type { Person } from '@/domain/person';
-import { countCodePoints } from '@/domain/text';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
-// The sentence is repeated for each currency, so a longer name gives way to a pronoun.
-const MAX_INLINE_NAME_LENGTH = 20;
+import { hasLongName } from '../model/personText';
 
 interface BalanceTextProps {
   person: Person;
@@ -17,7 +15,7 @@ interface BalanceTextProps {
   style?: StyleProp<TextStyle>;
 }
 
-/** States the net of `balance` in words. */
+/** States the net in words. It is repeated for each currency, so a pronoun replaces a long name. */
 export function BalanceText({ person, balance, style }: BalanceTextProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
@@ -29,7 +27,7 @@ export function BalanceText({ person, balance, style }: BalanceTextProps): React
   }
   return (
     <Text style={style}>
-      {countCodePoints(name) > MAX_INLINE_NAME_LENGTH
+      {hasLongName(person)
         ? t(`people.balance.withPronoun.${debtor}`)
         : t(`people.balance.withName.${debtor}`, { name })}{' '}
       <Text variant="bodyStrong" isTabular>

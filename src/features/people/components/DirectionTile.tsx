@@ -11,35 +11,34 @@ import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
+import { formatDirectionTotals } from '../model/personText';
+
 interface DirectionTileProps {
   direction: Direction;
   totals: DirectionTotals;
 }
 
-/** Leads with the money totals, or with the item count when no money is outstanding. */
 export function DirectionTile({ direction, totals }: DirectionTileProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { formatAmount } = useFormatters();
+  const isCompactScreen = useIsCompactScreen();
+  const formatters = useFormatters();
   const { icon, color, containerColor } = DIRECTION_STYLES[direction];
-
-  const count = totals.nonMoneyItemCount;
-  const hasMoney = totals.amounts.length > 0;
   const label = t(`people.detail.${direction}`);
-  const values = hasMoney
-    ? totals.amounts.map(({ amountMinor, currency }) => formatAmount(amountMinor, currency))
-    : [t('people.detail.itemCount', { count })];
-  const caption = hasMoney
-    ? t('people.detail.additionalItemCount', { count })
-    : t('people.detail.noMoney');
+  const { values, caption } = formatDirectionTotals(totals, formatters);
 
   return (
     <View
       accessible
       role="group"
       aria-label={[label, ...values, caption].join(', ')}
-      style={[styles.tile, { backgroundColor: colors[containerColor] }]}
+      style={[
+        styles.tile,
+        !isCompactScreen && styles.equalWidth,
+        { backgroundColor: colors[containerColor] },
+      ]}
     >
       <View style={styles.label}>
         <Icon name={icon} size="xs" color={color} />
@@ -48,7 +47,7 @@ export function DirectionTile({ direction, totals }: DirectionTileProps): ReactN
         </Text>
       </View>
       {values.map((value, index) => (
-        <Text key={index} variant="heading" color={color} isTabular={hasMoney}>
+        <Text key={index} variant="heading" color={color} isTabular>
           {value}
         </Text>
       ))}
@@ -59,15 +58,15 @@ export function DirectionTile({ direction, totals }: DirectionTileProps): ReactN
   );
 }
 
-const createStyles = defineStyles(({ radii, spacing }) => ({
-  // Two tiles share a line equally, and each takes its own once either needs more than half.
+const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
+  // The width follows the content, so the tiles stack before an amount has to break.
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
     maxWidth: '100%',
     gap: spacing.xxs,
     padding: spacing.md,
     borderRadius: radii.button,
   },
+  equalWidth: { minWidth: sizes.directionTile },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parseDisplayName } from '@/domain/manualPerson';
+import { capitalizeName, parseDisplayName } from '@/domain/manualPerson';
+
+import { formatNameError } from '../model/personText';
 
 import { ListMessage } from './ListMessage';
-import { formatNameError } from '../model/personText';
 
 interface NewNameOfferProps {
   query: string;
@@ -14,7 +15,7 @@ interface NewNameOfferProps {
 /** Fills an empty picker, and offers an unmatched `query` as the name of a new person. */
 export function NewNameOffer({ query, onAccept }: NewNameOfferProps): ReactNode {
   const { t } = useTranslation();
-  const result = parseDisplayName(query);
+  const result = parseDisplayName(capitalizeName(query));
 
   if (!result.isValid) {
     const message =

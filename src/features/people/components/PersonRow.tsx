@@ -14,6 +14,7 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { usePersonTotals } from '../hooks/usePersonItems';
 
 const MAX_BADGE_COUNT_BESIDE_NAME = 2;
@@ -26,6 +27,7 @@ interface PersonRowProps {
 export const PersonRow = memo(function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompactScreen = useIsCompactScreen();
   const { formatAmount } = useFormatters();
   const totals = usePersonTotals(person.id);
 
@@ -43,6 +45,7 @@ export const PersonRow = memo(function PersonRow({ person, onPress }: PersonRowP
       icon: DIRECTION_STYLES[direction].icon,
     })),
   );
+  const hasBadgesBelowName = isCompactScreen || badges.length > MAX_BADGE_COUNT_BESIDE_NAME;
   const accessibleName = [name, ...summary, overdueLabel, ...badges.map((badge) => badge.label)]
     .filter((part) => part !== null)
     .join(', ');
@@ -63,11 +66,7 @@ export const PersonRow = memo(function PersonRow({ person, onPress }: PersonRowP
           )}
         </View>
         {badges.length > 0 && (
-          <View
-            style={
-              badges.length > MAX_BADGE_COUNT_BESIDE_NAME ? styles.badgeRow : styles.badgeColumn
-            }
-          >
+          <View style={hasBadgesBelowName ? styles.badgeRow : styles.badgeColumn}>
             {badges.map((badge, index) => (
               <Badge key={index} {...badge} />
             ))}
@@ -89,6 +88,6 @@ const createStyles = defineStyles(({ spacing }) => ({
     gap: spacing.xs,
   },
   text: { maxWidth: '100%' },
-  badgeColumn: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '100%' },
+  badgeColumn: { alignItems: 'flex-end', flexGrow: 1, gap: spacing.xs, maxWidth: '100%' },
   badgeRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, width: '100%' },
 }));

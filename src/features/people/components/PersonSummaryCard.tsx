@@ -12,11 +12,12 @@ import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 
+import { usePersonItems, usePersonTotals } from '../hooks/usePersonItems';
+import { formatPersonSource, hasLongName } from '../model/personText';
+
 import { BalanceText } from './BalanceText';
 import { DirectionTile } from './DirectionTile';
 import { SettleUpDialog } from './SettleUpDialog';
-import { usePersonItems, usePersonTotals } from '../hooks/usePersonItems';
-import { formatPersonSource } from '../model/personText';
 
 interface PersonSummaryCardProps {
   person: Person;
@@ -40,7 +41,7 @@ export function PersonSummaryCard({ person }: PersonSummaryCardProps): ReactNode
       <View style={styles.identity}>
         <Avatar name={person.displayName} size="large" />
         <View style={styles.name}>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant={hasLongName(person) ? 'heading' : 'headline'}>
             {formatPersonName(person)}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -79,6 +80,12 @@ const createStyles = defineStyles(({ spacing }) => ({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1, gap: spacing.xxs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  balance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  balance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
   balanceText: { flexGrow: 1, flexBasis: '45%' },
 }));

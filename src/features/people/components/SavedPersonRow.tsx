@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '@/domain/person';
 import { formatPersonName } from '@/domain/personName';
 
-import { PickerRow } from './PickerRow';
 import { usePersonTotals } from '../hooks/usePersonItems';
+
+import { PickerRow } from './PickerRow';
 
 interface SavedPersonRowProps {
   person: Person;

@@ -11,9 +11,10 @@ import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
 import { Text } from '@/shared/ui/Text';
 import { useAppDispatch, useFormatters } from '@/store/hooks';
 
-import { BalanceText } from './BalanceText';
 import { formatBulletList } from '../model/formatBulletList';
 import { reopenBalance, settleBalance } from '../model/peopleThunks';
+
+import { BalanceText } from './BalanceText';
 
 const MAX_LISTED_ITEM_COUNT = 6;
 

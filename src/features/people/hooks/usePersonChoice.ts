@@ -7,8 +7,9 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { personPicked } from '@/store/pendingPersonSlice';
 import { selectPeople } from '@/store/selectors';
 
-import { useSamePersonQuestion } from './useSamePersonQuestion';
 import { createUnsavedPerson } from '../model/peopleThunks';
+
+import { useSamePersonQuestion } from './useSamePersonQuestion';
 
 interface PersonChoice {
   choosePerson: (person: Person) => void;

@@ -7,8 +7,9 @@ import { useDialog } from '@/shared/ui/overlay/useDialog';
 import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
 import { useAppDispatch } from '@/store/hooks';
 
-import { usePersonItems } from './usePersonItems';
 import { mergePeople } from '../model/peopleThunks';
+
+import { usePersonItems } from './usePersonItems';
 
 /** Returns a function that confirms the merge of `source` into `target`, then shows `target`. */
 export function usePersonMerge(source: Person): (target: Person) => Promise<void> {

@@ -5,9 +5,10 @@ import { recordsUpserted } from '@/store/datasetSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPeople } from '@/store/selectors';
 
+import { RenameDialog } from '../components/RenameDialog';
+
 import { usePersonMerge } from './usePersonMerge';
 import { useSamePersonQuestion } from './useSamePersonQuestion';
-import { RenameDialog } from '../components/RenameDialog';
 
 /** Returns a function that asks for a new name, and offers a merge if someone else has it. */
 export function usePersonRename(person: Person): () => Promise<void> {

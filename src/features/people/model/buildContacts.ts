@@ -4,6 +4,8 @@ import { foldText } from '@/domain/text';
 import type { DeviceContact } from '@/services/contactSource';
 import type { Formatters } from '@/shared/i18n/formatters';
 
+const LEADING_LETTER_PATTERN = /^\p{L}/u;
+
 /** Names and sorts the entries. An entry without a name, a company or a number is omitted. */
 export function buildContacts(
   deviceContacts: DeviceContact[],
@@ -14,11 +16,20 @@ export function buildContacts(
   for (const { nameKey } of contacts) {
     countsByNameKey.set(nameKey, (countsByNameKey.get(nameKey) ?? 0) + 1);
   }
-  return contacts
+  const sortedContacts = contacts
     .map((contact) =>
       countsByNameKey.get(contact.nameKey) === 1 ? { ...contact, phoneNumber: null } : contact,
     )
     .sort((first, second) => compareNames(first.displayName, second.displayName));
+  // As in the system address books, numbers and symbols follow the alphabet.
+  return [
+    ...sortedContacts.filter(startsWithLetter),
+    ...sortedContacts.filter((contact) => !startsWithLetter(contact)),
+  ];
+}
+
+function startsWithLetter(contact: Contact): boolean {
+  return LEADING_LETTER_PATTERN.test(contact.displayName);
 }
 
 function toContact({ id, fullName, company, phoneNumber }: DeviceContact): Contact {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatPersonName } from '@/domain/personName';
 import type { RootScreenProps } from '@/shared/navigation/routes';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
-import { Banner } from '@/shared/ui/Banner';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
 import { useAsyncAction } from '@/shared/ui/useAsyncAction';
 import { useAppSelector } from '@/store/hooks';
 
@@ -37,12 +37,9 @@ export function MergePersonScreen({
           <SavedPersonRow person={person} onPress={() => runAction(() => requestMerge(person))} />
         )}
         header={
-          <Banner
-            tone="neutral"
-            icon="git-merge-outline"
-            message={t('people.merge.instruction', { name: formatPersonName(source) })}
-            style={styles.banner}
-          />
+          <Text variant="control" color="textMuted" style={styles.instruction}>
+            {t('people.merge.instruction', { name: formatPersonName(source) })}
+          </Text>
         }
       />
     </Screen>
@@ -50,5 +47,5 @@ export function MergePersonScreen({
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  banner: { marginBottom: spacing.md },
+  instruction: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
 }));

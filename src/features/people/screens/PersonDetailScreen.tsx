@@ -16,6 +16,7 @@ import { PersonMenuButton } from '../components/PersonMenuButton';
 import { PersonSummaryCard } from '../components/PersonSummaryCard';
 import { SectionedList } from '../components/SectionedList';
 import { ShareStatementButton } from '../components/ShareStatementButton';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { usePersonItems } from '../hooks/usePersonItems';
 import { useRoutePerson } from '../hooks/useRoutePerson';
 
@@ -26,6 +27,7 @@ export function PersonDetailScreen({
   const { personId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompactScreen = useIsCompactScreen();
   const person = useRoutePerson(personId);
   const items = usePersonItems(personId);
   const { outstandingItems, returnedItems } = useMemo(() => partitionByStatus(items), [items]);
@@ -53,7 +55,7 @@ export function PersonDetailScreen({
             icon={DIRECTION_STYLES[direction].icon}
             variant={DIRECTION_STYLES[direction].fill}
             onPress={() => navigation.navigate('ItemForm', { personId, direction })}
-            style={styles.directionButton}
+            style={[styles.button, !isCompactScreen && styles.equalWidth]}
           />
         ))}
       </Footer>
@@ -76,6 +78,7 @@ function compareByReturnDate(first: Item, second: Item): number {
   return (first.returnedOn ?? '') > (second.returnedOn ?? '') ? -1 : 1;
 }
 
-const createStyles = defineStyles(() => ({
-  directionButton: { flexGrow: 1, minWidth: '48%' },
+const createStyles = defineStyles(({ sizes }) => ({
+  button: { flexGrow: 1 },
+  equalWidth: { flexBasis: sizes.directionButton },
 }));

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { capitalizeName } from '@/domain/manualPerson';
 import type { RootScreenProps } from '@/shared/navigation/routes';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { CardCell } from '@/shared/ui/CardCell';
@@ -39,6 +40,12 @@ export function PersonPickerScreen({
   const { choosePerson, chooseContact, chooseName } = usePersonChoice(contacts);
   const isLoading = status === 'loading';
 
+  function moveSearchToName(): void {
+    if (input.field === 'search') {
+      setInput({ field: 'name', text: capitalizeName(input.text) });
+    }
+  }
+
   function submitName(displayName: string): void {
     runAction(() => chooseName(displayName));
   }
@@ -76,7 +83,7 @@ export function PersonPickerScreen({
             <ManualNameField
               value={input.field === 'name' ? input.text : ''}
               onChangeText={(text) => setInput({ field: 'name', text })}
-              onFocus={() => setInput({ ...input, field: 'name' })}
+              onFocus={moveSearchToName}
               onSubmit={submitName}
             />
             <ContactsBanner

@@ -22,10 +22,8 @@ export const people = {
     more: 'More',
     lent: 'You lent',
     borrowed: 'You borrowed',
-    itemCount_zero: 'No items',
-    itemCount_one: '{{count}} item',
-    itemCount_other: '{{count}} items',
-    noMoney: 'no money',
+    nothing: 'Nothing',
+    outstanding: 'outstanding',
     additionalItemCount_zero: 'no items',
     additionalItemCount_one: 'and {{count}} item',
     additionalItemCount_other: 'and {{count}} items',
@@ -73,7 +71,7 @@ export const people = {
   },
   merge: {
     action: 'Merge into…',
-    instruction: 'Choose who gets the records of {{name}}.',
+    instruction: 'Who is {{name}} a duplicate of? Their records move to the person you choose.',
     title: 'Merge into {{targetName}}?',
     message_zero: "“{{sourceName}}” has no records and will be removed. This can't be undone.",
     message_one:

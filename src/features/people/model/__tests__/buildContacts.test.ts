@@ -44,6 +44,12 @@ test('contacts are sorted without regard to case and accents', () => {
   expect(contacts.map((contact) => contact.displayName)).toEqual(['ana', 'Émile', 'Eva', 'Zoe']);
 });
 
+test('a contact who is only a number follows the alphabet', () => {
+  const contacts = buildFromEntries({ phoneNumber: '555-0199' }, { fullName: 'Zoe' });
+
+  expect(contacts.map((contact) => contact.displayName)).toEqual(['Zoe', '555-0199']);
+});
+
 test('only namesakes keep their phone number', () => {
   const contacts = buildFromEntries(
     { fullName: 'Anna Weiss', phoneNumber: '555-0106' },
