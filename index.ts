@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement, type ReactElement } from 'react';
+
+import { App } from '@/app/App';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+function Root(): ReactElement {
+  return createElement(App, { services });
+}
+
+registerRootComponent(Root);
