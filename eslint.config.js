@@ -106,6 +106,12 @@ module.exports = defineConfig([
     },
   },
   {
+    name: 'test utilities',
+    files: TEST_FILES,
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: { 'jest/no-export': 'off' },
+  },
+  {
     name: 'files whose consumer requires a default export',
     files: ['**/*.config.ts', '**/*.d.ts', 'plugins/*.ts'],
     rules: { 'import/no-default-export': 'off' },

@@ -25,8 +25,6 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       // Metro bundles the source too. The Babel plugin cannot find worklets in the compiled build.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     },
     transformIgnorePatterns: [
@@ -38,6 +36,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/__tests__/**/*.test.ts?(x)', '!**/*.android.test.tsx']),
     // Only components and device adapters depend on the platform.

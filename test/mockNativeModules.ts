@@ -23,3 +23,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 74 }),
   };
 });
+
+// On Android, importing the date picker requires these native modules to be registered.
+Object.assign(require('react-native').NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});

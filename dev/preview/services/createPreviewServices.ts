@@ -17,6 +17,7 @@ import packageJson from '../../../package.json';
 import { PreviewDatePicker } from '../components/PreviewDatePicker';
 import type { PreviewParameters } from '../previewParameters';
 import { readPreviewState, writePreviewState } from '../previewState';
+
 import { createPreviewCamera } from './previewCamera';
 import { createPreviewClock, type PreviewClock } from './previewClock';
 import { createPreviewDocumentStore } from './previewDocumentStore';

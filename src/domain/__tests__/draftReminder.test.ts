@@ -8,6 +8,7 @@ import {
   suggestSameDayReminderAt,
   validateReminder,
 } from '../draftReminder';
+
 import { buildContext, buildDraft, buildEditDraft, NOW } from './draftBuilders';
 
 const ITEM_WITH_FIRED_CUSTOM_REMINDER = buildItem({

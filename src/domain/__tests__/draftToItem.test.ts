@@ -3,6 +3,7 @@ import { buildItem } from '@test/builders';
 import { convertDraftToItem } from '../draftToItem';
 import type { Item } from '../item';
 import type { ItemDraft } from '../itemDraft';
+
 import { buildContext, buildDraft, buildEditDraft } from './draftBuilders';
 
 const NOW_TIMESTAMP = '2027-01-07T11:00:00.000Z';

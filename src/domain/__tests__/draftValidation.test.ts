@@ -3,6 +3,7 @@ import { buildItem, buildMoneyItem, buildPerson } from '@test/builders';
 import { validateDraft } from '../draftValidation';
 import type { Item } from '../item';
 import type { ItemDraft } from '../itemDraft';
+
 import { buildContext, buildDraft, buildEditDraft } from './draftBuilders';
 
 type Edits = Partial<ItemDraft>;

@@ -1,6 +1,7 @@
 import { buildItem, buildMoneyItem } from '@test/builders';
 
 import { chooseCategory, createDraftFromItem, createEditDraft, rebaseDraft } from '../itemDraft';
+
 import { buildDraft, DEFAULTS, SEPARATORS } from './draftBuilders';
 
 test.each([

@@ -1,4 +1,5 @@
 import { compressPhoto } from '../photoCompression';
+
 import {
   createManipulatorContext,
   type EncodedImage,

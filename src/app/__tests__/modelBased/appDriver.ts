@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { chooseReminder } from '@/domain/draftReminder';
 import { createEditDraft, createEmptyDraft, type ItemDraft } from '@/domain/itemDraft';
 import { recordPartialReturn } from '@/domain/partialReturn';
@@ -103,7 +105,7 @@ async function runItemOperation(
       return store.dispatch(reopenItems([itemId]));
     case 'returnOneUnit': {
       const partialReturn = {
-        id: 'return-1',
+        id: randomUUID(),
         quantity: 1,
         returnedOn: selectToday(store.getState()),
       };

@@ -6,11 +6,12 @@ import { GroupedRow } from '@/shared/ui/GroupedRow';
 import { useAppSelector, useFormatters } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
 
-import { FORMAT_ICONS } from './FileSummary';
-import { ProgressDialog } from './ProgressDialog';
 import { useExport } from '../hooks/useExport';
 import { useProgressTask } from '../hooks/useProgressTask';
 import { useRestore } from '../hooks/useRestore';
+
+import { FORMAT_ICONS } from './FileSummary';
+import { ProgressDialog } from './ProgressDialog';
 
 /** The Back up, Restore and Export spreadsheet rows, for use inside a `RowGroup`. */
 export function BackupRows(): ReactNode {

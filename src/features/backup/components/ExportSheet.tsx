@@ -7,9 +7,10 @@ import { Text } from '@/shared/ui/Text';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/selectors';
 
-import { FileSummary, FORMAT_ICONS } from './FileSummary';
 import { listPhotoUris } from '../model/backupFormat';
 import type { ExportDestination, ExportFormat } from '../model/exportThunks';
+
+import { FileSummary, FORMAT_ICONS } from './FileSummary';
 
 interface ExportSheetProps {
   format: ExportFormat;

@@ -7,9 +7,10 @@ import { Sheet } from '@/shared/ui/overlay/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
+import type { RestoreSummary } from '../model/planRestore';
+
 import { FileSummary, FORMAT_ICONS } from './FileSummary';
 import { RestoreCounts } from './RestoreCounts';
-import type { RestoreSummary } from '../model/planRestore';
 
 /** `full`, `merge` and `upToDate` are previews. `saved` and `unsaved` are results. */
 export type RestoreStage = 'full' | 'merge' | 'upToDate' | 'saved' | 'unsaved';

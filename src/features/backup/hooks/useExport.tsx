@@ -7,7 +7,6 @@ import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/selectors';
 
-import type { RunTask } from './useProgressTask';
 import { ExportSheet } from '../components/ExportSheet';
 import {
   exportBackup,
@@ -16,6 +15,8 @@ import {
   type ExportFormat,
   type ExportResult,
 } from '../model/exportThunks';
+
+import type { RunTask } from './useProgressTask';
 
 const EXPORT_THUNKS = { zip: exportBackup, csv: exportCsv };
 

@@ -5,11 +5,12 @@ import { useDialog } from '@/shared/ui/overlay/useDialog';
 import { useOverlay } from '@/shared/ui/overlay/useOverlay';
 import { useAppDispatch } from '@/store/hooks';
 
-import type { RunTask } from './useProgressTask';
 import { RestoreSheet, type RestoreStage } from '../components/RestoreSheet';
 import { describeRestoreError } from '../model/describeRestoreError';
 import type { RestorePlan } from '../model/planRestore';
 import { applyRestore, pickBackup } from '../model/restoreThunks';
+
+import type { RunTask } from './useProgressTask';
 
 /** Returns the function that leads the user through a restore. It shows its own failures. */
 export function useRestore(runTask: RunTask): () => Promise<void> {

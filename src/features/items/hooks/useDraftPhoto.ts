@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/useServices';
 import { useDialog } from '@/shared/ui/overlay/useDialog';
 
+import { discardCacheFile, importPhoto } from '../model/photoFiles';
+
 import type { ItemForm } from './useItemForm';
 import { usePhotoMenu } from './usePhotoMenu';
 import { usePhotoSource } from './usePhotoSource';
-import { discardCacheFile, importPhoto } from '../model/photoFiles';
 
 export interface DraftPhoto {
   /** An absolute URI for display, or null without a photo. */

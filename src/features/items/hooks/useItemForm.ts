@@ -8,7 +8,6 @@ import { useAsyncAction } from '@/shared/ui/useAsyncAction';
 import { useAppSelector, useFormatters } from '@/store/hooks';
 import type { RootState } from '@/store/storeTypes';
 
-import { useSaveOrDiscard } from './useSaveOrDiscard';
 import {
   getErrorMessages,
   INCOMPLETE_INPUT_ERRORS,
@@ -19,6 +18,8 @@ import {
   selectInitialDraft,
   type ItemFormParams,
 } from '../model/draftSelectors';
+
+import { useSaveOrDiscard } from './useSaveOrDiscard';
 
 /** Has a stable identity, so that typing does not render the memoized fields. */
 export type UpdateDraft = (getNextDraft: (draft: ItemDraft) => ItemDraft) => void;

@@ -9,8 +9,9 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useDialog } from '@/shared/ui/overlay/useDialog';
 import { useAppDispatch } from '@/store/hooks';
 
-import { useSavedItemNotice } from './useSavedItemNotice';
 import { saveDraft } from '../model/saveDraft';
+
+import { useSavedItemNotice } from './useSavedItemNotice';
 
 /**
  * Returns the `saveAndClose` function. While `isDirty` is true, every other way to leave the form
@@ -29,14 +30,6 @@ export function useSaveOrDiscard(
   // A ref, because a second tap can arrive before the render that follows the first.
   const saveStatusRef = useRef<'unsaved' | 'saving' | 'saved'>('unsaved');
 
-  usePreventRemove(isDirty, ({ data }) => {
-    if (saveStatusRef.current === 'saved') {
-      navigation.dispatch(data.action);
-    } else if (saveStatusRef.current === 'unsaved') {
-      void confirmDiscard(data.action);
-    }
-  });
-
   async function confirmDiscard(leaveAction: NavigationAction): Promise<void> {
     const result = await showConfirmation({
       title: t('itemForm.discard.title'),
@@ -49,6 +42,14 @@ export function useSaveOrDiscard(
       navigation.dispatch(leaveAction);
     }
   }
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (saveStatusRef.current === 'saved') {
+      navigation.dispatch(data.action);
+    } else if (saveStatusRef.current === 'unsaved') {
+      void confirmDiscard(data.action);
+    }
+  });
 
   return async function saveAndClose(draft) {
     if (saveStatusRef.current !== 'unsaved') {

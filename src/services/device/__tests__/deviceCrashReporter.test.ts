@@ -15,10 +15,16 @@ const USER_TEXT_PATTERN = /Cordless|Marguerite|garage|\b987654\b|flowerpot/;
 // The real SDK runs with its production transport. Only `fetch` is replaced, to record requests.
 const fetchMock = jest.fn();
 const defaultErrorHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
 let crashReporter: CrashReporter;
 
 function throwUncaught(thrownValue: unknown): void {
   ErrorUtils.getGlobalHandler()(thrownValue, true);
+}
+
+function rejectUnhandled(reason: unknown): void {
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.calls[0];
+  onUnhandled(1, reason);
 }
 
 async function getRequestBodies(): Promise<string[]> {
@@ -35,18 +41,23 @@ async function getSentEvent(): Promise<Sentry.Event> {
 beforeAll(() => {
   jest.useFakeTimers();
   globalThis.fetch = fetchMock;
+  // Without `HermesInternal`, the SDK replaces the global `Promise` with a polyfill.
+  Object.assign(globalThis, {
+    HermesInternal: { hasPromise: () => true, enablePromiseRejectionTracker },
+  });
   ErrorUtils.setGlobalHandler(defaultErrorHandler);
 });
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  fetchMock.mockResolvedValue({ status: 200, headers: new Map() });
+  defaultErrorHandler.mockClear();
+  fetchMock.mockReset().mockResolvedValue({ status: 200, headers: new Map() });
   Sentry.getIsolationScope().clear();
   crashReporter = createDeviceCrashReporter('https://public@sentry.invalid/1', '1.2.3');
 });
 
 describe.each([
   ['an uncaught', throwUncaught],
+  ['a rejection with an unhandled', rejectUnhandled],
   ['a reported', (thrownValue: unknown) => crashReporter.reportError(thrownValue)],
 ])('%s', (_source, raiseError) => {
   test.each([
@@ -96,7 +107,8 @@ test('an event keeps the error type and the call sites of a Hermes stack', async
     {
       type: 'TypeError',
       mechanism: { type: 'onerror', handled: false },
-      stacktrace: { frames: [{ function: 'saveItem', lineno: 1, colno: 4200 }] },
+      // Sentry converts the 0-based bytecode offset to a 1-based column.
+      stacktrace: { frames: [{ function: 'saveItem', lineno: 1, colno: 4201 }] },
     },
   ]);
 });

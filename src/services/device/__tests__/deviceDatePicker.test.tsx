@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { DatePickerRequest, InlineDatePickerProps } from '@/services/datePicker';
 
 import { deviceDatePicker } from '../deviceDatePicker';
+
 import { describeOnPlatform } from './platform';
 
 const INITIAL_VALUE = new Date(2027, 4, 10, 12, 0);

@@ -3,6 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import type { ReadableFile, WritableFile } from '@/services/documentStore';
 
 import { deviceDocumentStore } from '../deviceDocumentStore';
+
 import {
   CACHE_URI,
   createTextFile,

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import { createManipulatorContext } from '../../__tests__/imageManipulatorMock';
 import { devicePhotoStore } from '../devicePhotoStore';
+
 import {
   CACHE_URI,
   createTextFile,

@@ -182,7 +182,7 @@ describeOnPlatform('ios', () => {
     expect(getCreatedEntries()[0]?.notification).toHaveProperty(path, expected);
   });
 
-  test('cancel removes only the trigger', async () => {
+  test('cancel removes only the pending request', async () => {
     await setUpScheduler().cancel(NOTIFICATION_ID);
 
     expect(nativeNotifee.cancelTriggerNotification).toHaveBeenCalledWith(NOTIFICATION_ID);

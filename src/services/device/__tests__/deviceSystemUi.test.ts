@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
 import { createDeviceSystemUi } from '../deviceSystemUi';
+
 import { describeOnPlatform } from './platform';
 
 jest.mock('expo-haptics');

@@ -5,6 +5,7 @@ import type { DatePickerRequest, InlineDatePickerProps } from '@/services/datePi
 import { useTheme } from '@/shared/theme/useTheme';
 
 import { Button } from '../Button';
+
 import { Sheet } from './Sheet';
 
 interface DatePickerSheetProps {

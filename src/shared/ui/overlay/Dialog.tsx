@@ -6,6 +6,7 @@ import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
+
 import { Overlay } from './Overlay';
 
 type DialogAction = Omit<ButtonProps, 'size' | 'style'>;

@@ -5,6 +5,7 @@ import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { GroupedRow, type GroupedRowProps } from '../GroupedRow';
 import { Icon } from '../Icon';
+
 import { Sheet } from './Sheet';
 
 interface Option<Value> extends Pick<

@@ -1,9 +1,10 @@
 import { type ReactNode, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useSnackbarController } from '../snackbar/snackbarContext';
+
 import { useOverlayController } from './overlayContext';
 import { OverlayPanel, type OverlayPanelProps } from './OverlayPanel';
-import { useSnackbarController } from '../snackbar/snackbarContext';
 
 /**
  * A portal: while mounted, it shows `children` in a modal panel inside `OverlayProvider`. They

@@ -3,6 +3,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { FADE_OUT } from '../animations';
+
 import type { OverlayLayer } from './overlayContext';
 
 interface OverlayStackProps {

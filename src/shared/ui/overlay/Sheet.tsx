@@ -7,6 +7,7 @@ import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useScrollPadding } from '../useScrollPadding';
+
 import { Overlay } from './Overlay';
 
 interface SheetProps {

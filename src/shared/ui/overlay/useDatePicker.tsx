@@ -10,10 +10,11 @@ import {
 import type { DatePickerRequest } from '@/services/datePicker';
 import { useServices } from '@/services/useServices';
 
+import { useSnackbar } from '../snackbar/useSnackbar';
+
 import { constrainDatePickerRequest } from './constrainDatePickerRequest';
 import { DatePickerSheet } from './DatePickerSheet';
 import { useOverlay } from './useOverlay';
-import { useSnackbar } from '../snackbar/useSnackbar';
 
 const FIRST_MINUTE: TimeOfDay = { hour: 0, minute: 0 };
 const LAST_MINUTE: TimeOfDay = { hour: 23, minute: 59 };

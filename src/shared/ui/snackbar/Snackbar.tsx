@@ -9,6 +9,7 @@ import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { ActionMessage } from '../ActionMessage';
 import { FADE_IN_FROM_BELOW, FADE_OUT } from '../animations';
 import { useAnnouncement } from '../useAnnouncement';
+
 import type { SnackbarRequest } from './snackbarContext';
 
 const MESSAGE_TIMEOUT_MS = 4000;

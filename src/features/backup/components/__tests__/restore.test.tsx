@@ -6,6 +6,7 @@ import { pressButton, pressTab } from '@test/interactions';
 import type { RenderedApp } from '@test/renderApp';
 
 import { buildArchive, flipBit } from '../../model/__tests__/archives';
+
 import { renderSettings } from './renderSettings';
 
 const ITEM_WITH_PHOTO = buildItem({ title: 'Ladder', photoUri: 'photos/ladder.jpg' });

@@ -5,6 +5,7 @@ import type { TestStore } from '@test/createTestStore';
 
 import { exportBackup, exportCsv, type ExportOptions } from '../exportThunks';
 import { CancellationError } from '../progress';
+
 import { ignoreProgress } from './archives';
 import { createInstall, getDataset } from './installs';
 

@@ -6,6 +6,7 @@ import { launchTestStore, type TestStore } from '@test/createTestStore';
 
 import type { ReportProgress } from '../progress';
 import { applyRestore, pickBackup } from '../restoreThunks';
+
 import { ignoreProgress } from './archives';
 
 /** Launches the store on a device that holds `dataset` and the files in `photos`. */

@@ -3,6 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import { buildDataset, buildItem, buildPerson } from '@test/builders';
 
 import { RestoreError } from '../restoreError';
+
 import { buildArchive, buildJson, flipBit, readArchive, writeArchive } from './archives';
 
 /** Field offsets in the local and the central header. */

@@ -3,6 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import { buildDataset, buildItem } from '@test/builders';
 
 import { readBackup } from '../readBackup';
+
 import {
   buildArchive,
   buildJson,

@@ -2,6 +2,7 @@ import { buildDataset, buildItem } from '@test/builders';
 import type { TestStore } from '@test/createTestStore';
 
 import { CancellationError } from '../progress';
+
 import { buildArchive } from './archives';
 import { createInstall, getDataset, getItemPhotos, restoreArchive } from './installs';
 

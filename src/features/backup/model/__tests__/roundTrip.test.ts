@@ -7,6 +7,7 @@ import { buildSettings } from '@test/builders';
 import type { TestStore } from '@test/createTestStore';
 
 import { exportBackup } from '../exportThunks';
+
 import { ignoreProgress } from './archives';
 import { createInstall, getItemPhotos, loadStoredDataset, restoreArchive } from './installs';
 

@@ -5,6 +5,7 @@ import { createFakeDocumentStore } from '@dev/fakes/fakeDocumentStore';
 import { buildDataset, buildItem, buildMoneyItem, buildPerson } from '@test/builders';
 
 import { writeCsv } from '../writeCsv';
+
 import { ignoreProgress } from './archives';
 
 async function writeText(overrides: Partial<Dataset>, decimalSeparator = '.'): Promise<string> {

@@ -2,6 +2,7 @@ import type { ReadableFile } from '@/services/documentStore';
 
 import type { ReportProgress } from '../progress';
 import { RestoreError } from '../restoreError';
+
 import { decodeEntryName, readRange, readUint } from './binary';
 import { locateCentralDirectory } from './locateCentralDirectory';
 

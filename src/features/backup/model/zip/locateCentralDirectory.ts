@@ -1,6 +1,7 @@
 import type { ReadableFile } from '@/services/documentStore';
 
 import { RestoreError } from '../restoreError';
+
 import { LOCAL_HEADER_SIGNATURE, readRange, readUint } from './binary';
 
 const SIGNATURE_LENGTH = 4;

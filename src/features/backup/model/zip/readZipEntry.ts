@@ -5,6 +5,7 @@ import type { ReadableFile } from '@/services/documentStore';
 
 import type { ReportProgress } from '../progress';
 import { RestoreError } from '../restoreError';
+
 import { decodeEntryName, LOCAL_HEADER_SIGNATURE, readRange, readUint } from './binary';
 import type { ZipEntry } from './listZipEntries';
 

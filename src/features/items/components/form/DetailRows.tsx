@@ -11,11 +11,12 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { useAppSelector, useFormatters } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
-import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
 import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 import type { ItemForm } from '../../hooks/useItemForm';
 import { useReminderPicker } from '../../hooks/useReminderPicker';
 import { QuantityStepper } from '../QuantityStepper';
+
+import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
 
 interface DetailRowsProps {
   form: ItemForm;

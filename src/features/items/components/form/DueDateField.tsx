@@ -12,9 +12,10 @@ import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
 import { useAppSelector, useFormatters } from '@/store/hooks';
 import { selectSettings, selectToday } from '@/store/selectors';
 
-import { ChipField } from './ChipField';
 import type { UpdateDraft } from '../../hooks/useItemForm';
 import { useReminderPicker } from '../../hooks/useReminderPicker';
+
+import { ChipField } from './ChipField';
 
 interface DueDateFieldProps extends Pick<ItemDraft, 'dueOn' | 'isReminderChosen'> {
   error: string | undefined;

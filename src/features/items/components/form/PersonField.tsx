@@ -13,8 +13,9 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { pendingPersonCleared, selectPendingPerson } from '@/store/pendingPersonSlice';
 import { selectPeopleById, selectPeopleByRecency } from '@/store/selectors';
 
-import { ChipField } from './ChipField';
 import type { UpdateDraft } from '../../hooks/useItemForm';
+
+import { ChipField } from './ChipField';
 
 const MAX_CHIP_COUNT = 6;
 

@@ -8,10 +8,11 @@ import { TextField } from '@/shared/ui/TextField';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { RootState } from '@/store/storeTypes';
 
-import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
 import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 import type { ItemForm } from '../../hooks/useItemForm';
 import { selectTitleIndex } from '../../model/draftSelectors';
+
+import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
 
 interface TitleFieldProps {
   form: ItemForm;
