@@ -4,8 +4,6 @@ import { createFailureInjector, type FailureControls } from './failureInjector';
 
 /** The size of Android's SQLite cursor window. */
 const MAX_READ_BYTE_LENGTH = 2 * 1024 * 1024;
-const LONE_SURROGATE_PATTERN =
-  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
 
 type WriteOperation = 'setItem' | 'removeItem';
 
@@ -47,7 +45,7 @@ export function createFakeKeyValueStore(): FakeKeyValueStore {
     async setItem(key, value) {
       recordWrite('setItem', key);
       // Native storage is UTF-8, which cannot encode half of a surrogate pair.
-      entries.set(key, value.replace(LONE_SURROGATE_PATTERN, '\uFFFD'));
+      entries.set(key, value.toWellFormed());
     },
     async removeItem(key) {
       recordWrite('removeItem', key);

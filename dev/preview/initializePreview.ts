@@ -18,7 +18,6 @@ export async function initializePreview(queryString: string): Promise<PreviewSer
       ? await initializeInMemory(parameters, parameters.data)
       : await initializeFromStorage(parameters, parameters.data);
   globalThis.fakeServices = services;
-  performance.mark('preview-seeded');
   return services;
 }
 
@@ -37,7 +36,10 @@ async function initializeInMemory(
   const { peopleCount, seed, currency } = parameters;
   const services = await createPreviewServices(parameters, { isPersistent: false });
   const now = services.clock.getNow();
+  const startTime = performance.now();
   await seedDataset(services, generateDataset({ itemCount, peopleCount, seed, currency, now }));
+  // The launch benchmark subtracts this duration.
+  performance.measure('preview-seeding', { start: startTime });
   return services;
 }
 
