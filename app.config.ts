@@ -11,7 +11,7 @@ const APPLICATION_ID = 'com.backby.app';
 const CAMERA_USAGE = 'Take a photo of something you lent or borrowed, to keep with its record.';
 const PHOTOS_USAGE = 'Choose a photo of something you lent or borrowed, to keep with its record.';
 const CONTACTS_USAGE =
-  'Pick who you lent to or borrowed from without typing their name. Backby reads only names and never uploads them.';
+  'Pick who you lent to or borrowed from without typing their name. Backby never changes or uploads your contacts.';
 
 /** Maps `1.2.3` to 1002003. Both stores require a higher build number for each upload. */
 function getBuildNumber(semanticVersion: string): number {
