@@ -7,10 +7,10 @@ import {
 } from './calendarDate';
 import type { ReminderKind } from './item';
 import type { DraftContext, ItemDraft } from './itemDraft';
-import { computeReminderAt, isPresetReminderKind, type PresetReminderKind } from './reminder';
+import { computeReminderAt, isPresetReminderKind } from './reminder';
+import { choosePendingPreset } from './reminderPreset';
 import { getReminderTimeOfDay, type Settings } from './settings';
 
-const PRESETS_IN_FIRE_ORDER: PresetReminderKind[] = ['day7', 'day3', 'day1', 'day0'];
 const SAME_DAY_TIMES: TimeOfDay[] = [
   { hour: 18, minute: 0 },
   { hour: 20, minute: 0 },
@@ -45,17 +45,11 @@ export function changeDueDate(
   return { ...(hasCustomTimePassed ? chooseReminder(draft, 'day0') : draft), dueOn };
 }
 
-/** A default preset whose time has passed is replaced with the next one that is after `now`. */
 function getDefaultReminderKind(dueOn: CalendarDate, settings: Settings, now: Date): ReminderKind {
   const { defaultReminderKind } = settings;
-  if (!isPresetReminderKind(defaultReminderKind)) {
-    return 'none';
-  }
-  const presets = PRESETS_IN_FIRE_ORDER.slice(PRESETS_IN_FIRE_ORDER.indexOf(defaultReminderKind));
-  const timeOfDay = getReminderTimeOfDay(settings);
-  return (
-    presets.find((kind) => computeReminderAt(dueOn, kind, timeOfDay) > now) ?? defaultReminderKind
-  );
+  return isPresetReminderKind(defaultReminderKind)
+    ? choosePendingPreset(defaultReminderKind, dueOn, getReminderTimeOfDay(settings), now)
+    : 'none';
 }
 
 /** A `Date` selects a custom reminder at that time. */

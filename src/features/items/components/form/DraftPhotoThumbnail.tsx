@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -6,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
+import { Photo } from '@/shared/ui/Photo';
 
 import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 
@@ -21,16 +21,7 @@ export function DraftPhotoThumbnail({ photo }: { photo: DraftPhoto }): ReactNode
   if (photo.imageUri === null) {
     return <Icon name="camera-outline" size="lg" color="textMuted" />;
   }
-  // The default disk cache would keep a copy of a photo that the user discards.
-  return (
-    <Image
-      accessibilityLabel=""
-      source={{ uri: photo.imageUri }}
-      cachePolicy="memory"
-      onError={photo.handleLoadError}
-      style={styles.image}
-    />
-  );
+  return <Photo uri={photo.imageUri} onError={photo.handleLoadError} style={styles.image} />;
 }
 
 const createStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
