@@ -1,5 +1,6 @@
 import { code as findIsoCurrency } from 'currency-codes';
 
+import { parseAmount, type AmountResult, type NumberSeparators } from './amount';
 import { normalizeDigits } from './digits';
 
 const DOLLAR_CODES =
@@ -63,6 +64,28 @@ const CURRENCY_CODES_BY_MARKER = new Map(
     pounds: POUND_CODES,
   }),
 );
+
+interface CurrencyMismatch {
+  isValid: false;
+  error: 'currencyMismatch';
+  currencyMarker: string;
+}
+
+/** Parses as `parseAmount` does, and also refuses a marker that contradicts `currency`. */
+export function parseAmountInCurrency(
+  amountText: string,
+  currency: string,
+  separators: NumberSeparators,
+): AmountResult | CurrencyMismatch {
+  const amount = parseAmount(amountText, separators);
+  if (!amount.isValid) {
+    return amount;
+  }
+  const currencyMarker = findConflictingCurrencyMarker(amountText, currency);
+  return currencyMarker === null
+    ? amount
+    : { isValid: false, error: 'currencyMismatch', currencyMarker };
+}
 
 /**
  * Returns the marker in `amountText` that denotes only currencies other than `currency`, or null.

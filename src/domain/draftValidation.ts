@@ -1,5 +1,5 @@
-import { parseAmount, type AmountError, type NumberSeparators } from './amount';
-import { findConflictingCurrencyMarker } from './currencyConflict';
+import type { AmountError, NumberSeparators } from './amount';
+import { parseAmountInCurrency } from './currencyConflict';
 import { parseWholeNumber } from './digits';
 import { findHistoryConflicts, type HistoryConflicts } from './draftHistory';
 import { validateReminder, type ReminderError } from './draftReminder';
@@ -71,13 +71,8 @@ function validateAmount(
   { amountText, currency }: ItemDraft,
   separators: NumberSeparators,
 ): DraftError | undefined {
-  const amount = parseAmount(amountText, separators);
-  if (!amount.isValid) {
-    return amount.error;
-  }
-  return findConflictingCurrencyMarker(amountText, currency) === null
-    ? undefined
-    : 'currencyMismatch';
+  const amount = parseAmountInCurrency(amountText, currency, separators);
+  return amount.isValid ? undefined : amount.error;
 }
 
 function validateQuantity(quantityText: string): DraftError | undefined {

@@ -7,18 +7,20 @@ import { isMoneyItem, type Item } from '@/domain/item';
 import { isFinalReturn, recordPartialReturn } from '@/domain/partialReturn';
 import { useServices } from '@/services/useServices';
 import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
+import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
 import { useAppDispatch, useAppSelector, useFormatters } from '@/store/hooks';
 import { updateItems } from '@/store/itemThunks';
 import { selectLocale, selectToday } from '@/store/selectors';
 
-import { parsePartialReturnInput } from '../model/partialReturnInput';
+import { formatRemainder } from '../model/itemText';
+import { parsePartialReturnInput, type InputError } from '../model/partialReturnInput';
 
 import { useItemActions } from './useItemActions';
 
 interface PartialReturnForm {
   quantityText: string;
   returnedOn: CalendarDate;
-  errorMessage: string | undefined;
+  error: InputError | null;
   changeQuantityText: (text: string) => void;
   pickReturnDate: () => Promise<void>;
   submitForm: () => void;
@@ -27,22 +29,23 @@ interface PartialReturnForm {
 export function usePartialReturnForm(item: Item, onSaved: () => void): PartialReturnForm {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { idGenerator } = useServices();
+  const { idGenerator, systemUi } = useServices();
   const today = useAppSelector(selectToday);
   const separators = useAppSelector(selectLocale);
   const formatters = useFormatters();
   const { pickCalendarDate } = useDatePicker();
+  const showSnackbar = useSnackbar();
   const { showReturnedNotice } = useItemActions(item);
 
   // One id for the lifetime of the form, so that a second tap on Save records nothing twice.
   const [id] = useState(() => idGenerator.createId());
   const [quantityText, setQuantityText] = useState(isMoneyItem(item) ? '' : '1');
   const [returnedOn, setReturnedOn] = useState(today);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [error, setError] = useState<InputError | null>(null);
 
   function changeQuantityText(text: string): void {
     setQuantityText(text);
-    setErrorMessage(undefined);
+    setError(null);
   }
 
   async function pickReturnDate(): Promise<void> {
@@ -53,8 +56,17 @@ export function usePartialReturnForm(item: Item, onSaved: () => void): PartialRe
     });
     if (date !== null) {
       setReturnedOn(date);
-      setErrorMessage(undefined);
+      setError(null);
     }
+  }
+
+  function showRemainderNotice(updatedItem: Item): void {
+    systemUi.playLightHaptic();
+    showSnackbar({
+      message: t('itemDetail.partialReturn.saved', {
+        remainder: formatRemainder(updatedItem, formatters),
+      }),
+    });
   }
 
   function submitForm(): void {
@@ -64,8 +76,8 @@ export function usePartialReturnForm(item: Item, onSaved: () => void): PartialRe
       { today, separators, formatters },
     );
     if (!result.isValid) {
-      setErrorMessage(result.message);
-      AccessibilityInfo.announceForAccessibility(result.message);
+      setError(result.error);
+      AccessibilityInfo.announceForAccessibility(result.error.message);
       return;
     }
     const partialReturn = { id, quantity: result.quantity, returnedOn };
@@ -74,9 +86,11 @@ export function usePartialReturnForm(item: Item, onSaved: () => void): PartialRe
     );
     if (isFinalReturn(item, result.quantity)) {
       showReturnedNotice();
+    } else {
+      showRemainderNotice(recordPartialReturn(item, partialReturn));
     }
     onSaved();
   }
 
-  return { quantityText, returnedOn, errorMessage, changeQuantityText, pickReturnDate, submitForm };
+  return { quantityText, returnedOn, error, changeQuantityText, pickReturnDate, submitForm };
 }

@@ -1,5 +1,6 @@
-import { parseAmount, type NumberSeparators } from '@/domain/amount';
+import type { NumberSeparators } from '@/domain/amount';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { parseAmountInCurrency } from '@/domain/currencyConflict';
 import { parseWholeNumber } from '@/domain/digits';
 import { getOutstandingQuantity, isMoneyItem, type Item } from '@/domain/item';
 import { validatePartialReturn } from '@/domain/partialReturn';
@@ -19,16 +20,21 @@ interface InputContext {
   formatters: Formatters;
 }
 
-type QuantityResult = { isValid: true; quantity: number } | { isValid: false; message: string };
+export interface InputError {
+  field: keyof PartialReturnInput;
+  message: string;
+}
 
-/** Returns the quantity to record, or the message that explains why the input is refused. */
+type ParseResult = { isValid: true; quantity: number } | { isValid: false; error: InputError };
+
+/** Returns the quantity to record, or the error that explains why the input is refused. */
 export function parsePartialReturnInput(
   item: Item,
   { quantityText, returnedOn }: PartialReturnInput,
   { today, separators, formatters }: InputContext,
-): QuantityResult {
+): ParseResult {
   const result = isMoneyItem(item)
-    ? parseAmountText(quantityText, separators)
+    ? parseAmountText(quantityText, item.currency, separators)
     : parseUnitCount(quantityText);
   if (!result.isValid) {
     return result;
@@ -39,24 +45,38 @@ export function parsePartialReturnInput(
   }
   if (error === 'exceedsOutstanding') {
     const outstanding = formatQuantity(item, getOutstandingQuantity(item), formatters);
-    return {
-      isValid: false,
-      message: i18n.t('itemDetail.partialReturn.exceedsOutstanding', { outstanding }),
-    };
+    const message = i18n.t('itemDetail.partialReturn.exceedsOutstanding', { outstanding });
+    return createErrorResult('quantityText', message);
   }
-  return { isValid: false, message: i18n.t(`itemDetail.returnDateError.${error}`) };
+  return createErrorResult('returnedOn', i18n.t(`itemDetail.returnDateError.${error}`));
 }
 
-function parseAmountText(text: string, separators: NumberSeparators): QuantityResult {
-  const result = parseAmount(text, separators);
-  return result.isValid
-    ? { isValid: true, quantity: result.amountMinor }
-    : { isValid: false, message: i18n.t(`common.amountError.${result.error}`) };
+function parseAmountText(
+  text: string,
+  currency: string,
+  separators: NumberSeparators,
+): ParseResult {
+  const amount = parseAmountInCurrency(text, currency, separators);
+  if (amount.isValid) {
+    return { isValid: true, quantity: amount.amountMinor };
+  }
+  const message =
+    amount.error === 'currencyMismatch'
+      ? i18n.t('itemDetail.partialReturn.currencyMismatch', {
+          currency,
+          currencyMarker: amount.currencyMarker,
+        })
+      : i18n.t(`common.amountError.${amount.error}`);
+  return createErrorResult('quantityText', message);
 }
 
-function parseUnitCount(text: string): QuantityResult {
+function parseUnitCount(text: string): ParseResult {
   const quantity = parseWholeNumber(text) ?? 0;
   return quantity > 0
     ? { isValid: true, quantity }
-    : { isValid: false, message: i18n.t('itemDetail.partialReturn.invalidQuantity') };
+    : createErrorResult('quantityText', i18n.t('itemDetail.partialReturn.invalidQuantity'));
+}
+
+function createErrorResult(field: InputError['field'], message: string): ParseResult {
+  return { isValid: false, error: { field, message } };
 }

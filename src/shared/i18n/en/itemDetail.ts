@@ -17,6 +17,7 @@ export const itemDetail = {
     upcoming_other: '{{date}} · in {{count}} days',
   },
   returnedOn: 'Returned on',
+  reopened: '{{title}} is outstanding again',
   quantity: 'Quantity',
   reminder: {
     label: 'Reminder',
@@ -56,6 +57,9 @@ export const itemDetail = {
     amount: 'Amount',
     invalidQuantity: 'Enter a whole number, 1 or more.',
     exceedsOutstanding: "That's more than the {{outstanding}} still outstanding.",
+    currencyMismatch:
+      'You typed {{currencyMarker}}, but this loan is in {{currency}}. Enter the amount in {{currency}}.',
+    saved: 'Saved. {{remainder}}.',
   },
   returnDateError: {
     title: "That date won't work",

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/item';
+import { reopenItem } from '@/domain/itemStatus';
 import { useRootNavigation } from '@/shared/navigation/routes';
 import { Button } from '@/shared/ui/Button';
 import { Footer } from '@/shared/ui/Footer';
 import { ScreenScrollView } from '@/shared/ui/ScreenScrollView';
-import { useAppDispatch } from '@/store/hooks';
+import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
+import { useAppDispatch, useFormatters } from '@/store/hooks';
 import { reopenItems } from '@/store/itemThunks';
 
 import { useItemActions } from '../../hooks/useItemActions';
@@ -29,6 +31,15 @@ export function ItemDetail({ item }: ItemDetailProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const { returnItem, deleteItem } = useItemActions(item);
+  const { formatItemTitle } = useFormatters();
+  const showSnackbar = useSnackbar();
+
+  // The notice also replaces a "marked returned" snackbar that is still visible.
+  function reopenWithNotice(): void {
+    dispatch(reopenItems([item.id]));
+    const title = formatItemTitle(reopenItem(item));
+    showSnackbar({ message: t('itemDetail.reopened', { title }) });
+  }
 
   async function deleteAndGoBack(): Promise<void> {
     if (await deleteItem()) {
@@ -66,7 +77,7 @@ export function ItemDetail({ item }: ItemDetailProps): ReactNode {
             variant="outline"
             icon="arrow-undo-outline"
             label={t('item.reopen')}
-            onPress={() => dispatch(reopenItems([item.id]))}
+            onPress={reopenWithNotice}
             style={styles.footerButton}
           />
         )}

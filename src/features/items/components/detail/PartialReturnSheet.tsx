@@ -25,6 +25,7 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
   const formatters = useFormatters();
   const form = usePartialReturnForm(item, onClose);
   const isMoney = isMoneyItem(item);
+  const isAmountError = isMoney && form.error?.field === 'quantityText';
 
   return (
     <Sheet
@@ -40,7 +41,7 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
           variant="title"
           inputMode="decimal"
           value={form.quantityText}
-          error={form.errorMessage}
+          error={isAmountError ? form.error?.message : undefined}
           onChangeText={form.changeQuantityText}
           onSubmitEditing={form.submitForm}
         />
@@ -66,7 +67,7 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
           onPress={() => void form.pickReturnDate()}
         />
       </RowGroup>
-      {!isMoney && <FieldError message={form.errorMessage} />}
+      {!isAmountError && <FieldError message={form.error?.message} />}
     </Sheet>
   );
 }
