@@ -1,4 +1,5 @@
-import { countDaysBetween, toCalendarDate } from '@/domain/calendarDate';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { getDueState } from '@/domain/dueState';
 import { getOutstandingQuantity, isMoneyItem, type Item } from '@/domain/item';
 import type { PlannedReminder } from '@/domain/reminderPlan';
 import type { ScheduledNotification } from '@/services/scheduler';
@@ -11,27 +12,18 @@ export function buildNotification(
   personName: string,
   formatters: Formatters,
 ): ScheduledNotification {
-  const daysUntilDue = countDaysBetween(toCalendarDate(fireAt), item.dueOn);
-  const dueState = getDueState(daysUntilDue);
-  const count = Math.abs(daysUntilDue);
+  const { kind, dayCount } = getDueState(item.dueOn, toCalendarDate(fireAt));
   return {
     notificationId,
     itemId: item.id,
     fireAt,
-    title: i18n.t(`notification.title.${dueState}`, { count }),
-    body: i18n.t(`notification.${item.direction}.${dueState}`, {
-      count,
+    title: i18n.t(`notification.title.${kind}`, { count: dayCount }),
+    body: i18n.t(`notification.${item.direction}.${kind}`, {
+      count: dayCount,
       title: formatOutstandingTitle(item, formatters),
       person: personName,
     }),
   };
-}
-
-function getDueState(daysUntilDue: number): 'overdue' | 'today' | 'upcoming' {
-  if (daysUntilDue === 0) {
-    return 'today';
-  }
-  return daysUntilDue > 0 ? 'upcoming' : 'overdue';
 }
 
 function formatOutstandingTitle(item: Item, formatters: Formatters): string {
