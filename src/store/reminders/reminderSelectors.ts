@@ -4,8 +4,11 @@ import type { ExactAlarmStatus } from '@/services/scheduler';
 import { selectSettings } from '../selectors';
 import type { RootState } from '../storeTypes';
 
-/** Android reports `denied` before the first request, which this corrects to `undetermined`. */
-export function selectNotificationPermission(state: RootState): PermissionStatus {
+/**
+ * Returns null until the status has been read. Android reports `denied` before the first request,
+ * which this corrects to `undetermined`.
+ */
+export function selectNotificationPermission(state: RootState): PermissionStatus | null {
   const { permissionStatus } = state.reminders;
   const wasRequested = selectSettings(state).notificationPermissionRequested;
   return permissionStatus === 'denied' && !wasRequested ? 'undetermined' : permissionStatus;

@@ -4,7 +4,8 @@ import type { PermissionStatus } from '@/services/permissionStatus';
 import type { ExactAlarmStatus } from '@/services/scheduler';
 
 interface SchedulerStatus {
-  permissionStatus: PermissionStatus;
+  /** Null until the status has been read from the scheduler. */
+  permissionStatus: PermissionStatus | null;
   exactAlarmStatus: ExactAlarmStatus;
 }
 
@@ -14,7 +15,7 @@ export interface RemindersState extends SchedulerStatus {
 }
 
 const initialState: RemindersState = {
-  permissionStatus: 'undetermined',
+  permissionStatus: null,
   exactAlarmStatus: 'granted',
   failedItemIds: [],
 };

@@ -5,12 +5,12 @@ import { Banner } from '@/shared/ui/Banner';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
-/** Renders nothing while notifications are allowed. */
+/** Renders nothing while notifications are allowed, or before their status has been read. */
 export function NotificationPermissionBanner(): ReactNode {
   const { t } = useTranslation();
   const { status, changePermission } = useNotificationPermission();
 
-  if (status === 'granted') {
+  if (status === null || status === 'granted') {
     return null;
   }
   return (

@@ -6,7 +6,8 @@ import { selectNotificationPermission } from '@/store/reminders/reminderSelector
 import { requestNotificationPermissionOnce } from '@/store/reminders/reminderThunks';
 
 interface NotificationPermission {
-  status: PermissionStatus;
+  /** Null until the status has been read. */
+  status: PermissionStatus | null;
   /** Shows the system prompt if it was never answered, and opens the system settings otherwise. */
   changePermission: () => void;
 }

@@ -23,7 +23,10 @@ export function NotificationRows(): ReactNode {
   const runAction = useAsyncAction();
   const showSnackbar = useSnackbar();
   const label = t('settings.notifications.label');
-  const statusLabel = t(`settings.notifications.status.${status}`);
+  const badge = status && {
+    label: t(`settings.notifications.status.${status}`),
+    tone: STATUS_TONES[status],
+  };
 
   async function sendTest(): Promise<void> {
     const wasSent = await dispatch(sendTestNotification());
@@ -35,8 +38,8 @@ export function NotificationRows(): ReactNode {
       <GroupedRow
         icon="shield-checkmark-outline"
         label={label}
-        aria-label={`${label}, ${statusLabel}`}
-        accessory={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
+        aria-label={badge ? `${label}, ${badge.label}` : label}
+        accessory={badge && <Badge {...badge} />}
         onPress={changePermission}
       />
       {exactAlarmStatus === 'denied' && (
