@@ -53,7 +53,14 @@ export function SwipeRow({
       if (wasReleased) {
         scheduleOnRN(triggerAction, offset.get());
       }
-      offset.set(withTiming(0, RELEASE_TIMING, () => scheduleOnRN(setIsSwiping, false)));
+      offset.set(
+        withTiming(0, RELEASE_TIMING, (isFinished) => {
+          // A new swipe interrupts the animation, and still needs the action panels.
+          if (isFinished) {
+            scheduleOnRN(setIsSwiping, false);
+          }
+        }),
+      );
     });
 
   return (
