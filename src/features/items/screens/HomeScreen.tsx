@@ -6,8 +6,8 @@ import { AddButton } from '@/shared/ui/AddButton';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
-import { selectHomeFilter } from '@/store/homeFilterSlice';
-import { useAppSelector } from '@/store/hooks';
+import { homeFilterChanged, selectHomeFilter } from '@/store/homeFilterSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/selectors';
 
 import { HomeHeader } from '../components/home/HomeHeader';
@@ -17,6 +17,7 @@ import { selectIsSearchOpen } from '../model/homeSelectors';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   const isSearchOpen = useAppSelector(selectIsSearchOpen);
@@ -26,6 +27,12 @@ export function HomeScreen(): ReactNode {
     navigation.navigate('ItemForm', direction === 'all' ? {} : { direction });
   }
 
+  function addFirstItem(): void {
+    // The empty state shows no filters, so those from before the last deletion must not apply.
+    dispatch(homeFilterChanged({ direction: 'all', status: 'outstanding', searchText: null }));
+    navigation.navigate('ItemForm', {});
+  }
+
   if (!hasItems) {
     return (
       <Screen>
@@ -33,7 +40,7 @@ export function HomeScreen(): ReactNode {
         <EmptyState
           title={t('home.empty.title')}
           message={t('home.empty.message')}
-          action={{ label: t('common.add'), icon: 'add-outline', onPress: openForm }}
+          action={{ label: t('common.add'), icon: 'add-outline', onPress: addFirstItem }}
         />
       </Screen>
     );
