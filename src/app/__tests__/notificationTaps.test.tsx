@@ -12,6 +12,14 @@ function countStackScreens(): number {
   return screen.queryAllByLabelText('Back', { includeHiddenElements: true }).length;
 }
 
+test("acceptance check 11: a tap on a reminder opens that item's detail screen", async () => {
+  const { services } = await renderApp({ dataset });
+
+  await tapNotification(services, 'item-2');
+
+  expect(screen.getByRole('heading', { name: 'Tent' })).toBeVisible();
+});
+
 test('a tap that launched the app opens one screen', async () => {
   const services = createFakeServices();
   services.scheduler.tapNotification('item-1');
