@@ -9,6 +9,7 @@ export interface WritableFile {
 
 /** A file that the user picked, open for random access. */
 export interface ReadableFile {
+  /** Empty when Android identifies the file only by an opaque document id. */
   name: string;
   byteLength: number;
   /** Resolves to fewer than `length` bytes only at the end of the file. */

@@ -10,6 +10,7 @@ import { hasErrorCode } from './nativeError';
 const TEMPORARY_DIRECTORY_NAME = 'documents';
 /** The Android code and the iOS code. */
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const TRAILING_FILE_NAME_PATTERN = /[^:]+\.[a-z]{3,4}$/i;
 
 export const deviceDocumentStore: DocumentStore = {
   async createTemporaryFile(fileName) {
@@ -40,7 +41,7 @@ export const deviceDocumentStore: DocumentStore = {
     if (pickedFile === null) {
       return null;
     }
-    const { name } = pickedFile;
+    const name = getPickedFileName(pickedFile);
     return openTemporaryCopy(await createTemporaryCopy(pickedFile), name);
   },
 
@@ -60,6 +61,17 @@ async function pickDirectory(): Promise<Directory | null> {
     }
     throw error;
   }
+}
+
+/**
+ * For a content URI, `File.name` is the end of the provider's document id. That is either a path,
+ * such as `primary:backup.zip`, or opaque, such as `msf:1042`.
+ */
+function getPickedFileName({ uri, name }: File): string {
+  if (!uri.startsWith('content:')) {
+    return name;
+  }
+  return TRAILING_FILE_NAME_PATTERN.exec(name)?.[0] ?? '';
 }
 
 /**

@@ -182,6 +182,21 @@ describeOnPlatform('android', () => {
     expect(listFileNames(USER_DIRECTORY_URI)).toEqual(['backup.zip']);
   });
 
+  test.each([
+    ['primary:Documents/backup (1).zip', 'backup (1).zip'],
+    ['primary:backup.zip', 'backup.zip'],
+    ['msf:1042', ''],
+    ['acc=1;doc=encoded=Zm9v/YmFy', ''],
+  ])('pickFile maps the document id "%s" to the name "%s"', async (documentId, expectedName) => {
+    const result = new File(`content://provider/document/${encodeURIComponent(documentId)}`);
+    jest.spyOn(result, 'copy').mockImplementation(async ({ uri }) => {
+      createTextFile(uri);
+    });
+    File.pickFileAsync = jest.fn().mockResolvedValue({ canceled: false, result });
+
+    await expect(deviceDocumentStore.pickFile()).resolves.toMatchObject({ name: expectedName });
+  });
+
   test('saveToDirectory deletes the partial file after a failed copy', async () => {
     failNextCopy();
 
