@@ -10,3 +10,16 @@ export function getSurfaceStyle({ colors, borderWidths }: Theme): ViewStyle {
     borderWidth: borderWidths.thin,
   };
 }
+
+/** Returns the container style of a text input that starts with an icon. */
+export function getIconFieldStyle(theme: Theme): ViewStyle {
+  return {
+    ...getSurfaceStyle(theme),
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: theme.sizes.input,
+    paddingStart: theme.spacing.lg,
+    borderRadius: theme.radii.button,
+    boxShadow: theme.shadows.card,
+  };
+}

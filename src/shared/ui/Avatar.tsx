@@ -11,16 +11,15 @@ import { Text } from './Text';
 const TEXT_VARIANTS = { small: 'badge', regular: 'rowTitle', large: 'headline' } as const;
 
 interface AvatarProps {
+  /** Also selects the tint, so a contact keeps its tint once it is saved. */
   name: string;
-  /** Equal keys get equal tints. The default, `name`, keeps a contact's tint once it is saved. */
-  tintKey?: string;
   size?: keyof typeof TEXT_VARIANTS;
 }
 
-export function Avatar({ name, tintKey = name, size = 'regular' }: AvatarProps): ReactNode {
+export function Avatar({ name, size = 'regular' }: AvatarProps): ReactNode {
   const { tints } = useTheme();
   const styles = useStyles(createStyles);
-  const tint = tints[getTintName(tintKey)];
+  const tint = tints[getTintName(name)];
   const [firstWord = name] = name.split(' ');
 
   return (
@@ -36,8 +35,8 @@ export function Avatar({ name, tintKey = name, size = 'regular' }: AvatarProps):
   );
 }
 
-function getTintName(key: string): TintName {
-  const checksum = Array.from(key).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+function getTintName(name: string): TintName {
+  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return TINT_NAMES[checksum % TINT_NAMES.length] ?? TINT_NAMES[0];
 }
 

@@ -16,7 +16,6 @@ interface ChipProps {
   onPress: () => void;
   /** When defined, the chip has the radio role instead of the button role. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** `tile` is a narrower, rounded rectangle for grids. */
   shape?: 'pill' | 'tile';
   /** An icon or avatar before the label. */
@@ -31,7 +30,6 @@ export function Chip({
   label,
   onPress,
   isSelected,
-  isDisabled = false,
   shape = 'pill',
   leading,
   trailingIcon,
@@ -46,7 +44,6 @@ export function Chip({
       aria-label={accessibleName ?? label}
       aria-checked={isSelected}
       accessibilityHint={accessibleName === undefined ? undefined : label}
-      disabled={isDisabled}
       hitSlop={CHIP_HIT_SLOP}
       onPress={onPress}
       style={[

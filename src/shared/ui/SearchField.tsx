@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { getSurfaceStyle } from '@/shared/theme/surface';
+import { getIconFieldStyle } from '@/shared/theme/surface';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { Icon } from './Icon';
@@ -54,13 +54,5 @@ export function SearchField({
 }
 
 const createStyles = defineStyles((theme) => ({
-  field: {
-    ...getSurfaceStyle(theme),
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: theme.sizes.input,
-    paddingStart: theme.spacing.lg,
-    borderRadius: theme.radii.button,
-    boxShadow: theme.shadows.card,
-  },
+  field: getIconFieldStyle(theme),
 }));

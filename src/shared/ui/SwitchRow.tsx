@@ -10,10 +10,7 @@ import { GroupedRow, type GroupedRowProps } from './GroupedRow';
 const THUMB_OFFSET = SIZES.switchTrack - SIZES.switchThumb;
 const THUMB_TIMING = { duration: DURATIONS.exit };
 
-interface SwitchRowProps extends Pick<
-  GroupedRowProps,
-  'label' | 'icon' | 'description' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<GroupedRowProps, 'label' | 'icon' | 'description'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }

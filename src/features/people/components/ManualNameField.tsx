@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSurfaceStyle } from '@/shared/theme/surface';
+import { getIconFieldStyle } from '@/shared/theme/surface';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Button } from '@/shared/ui/Button';
@@ -74,14 +74,7 @@ export function ManualNameField({
 
 const createStyles = defineStyles((theme) => ({
   container: { gap: theme.spacing.xs },
-  field: {
-    ...getSurfaceStyle(theme),
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: theme.sizes.input,
-    paddingStart: theme.spacing.lg,
-    borderRadius: theme.radii.button,
-  },
+  field: getIconFieldStyle(theme),
   focused: { borderColor: theme.colors.accent },
   invalid: { borderColor: theme.colors.danger },
 }));

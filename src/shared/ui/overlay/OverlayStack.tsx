@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { FADE_OUT } from '../animations';
+import { useAndroidBackHandler } from '../useAndroidBackHandler';
 
 import type { OverlayLayer } from './overlayContext';
 
@@ -14,18 +15,9 @@ interface OverlayStackProps {
 /** Draws `layers` over `children`. Only the top one is accessible and receives Android's Back. */
 export function OverlayStack({ layers, children }: OverlayStackProps): ReactNode {
   const topLayer = layers.at(-1);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || topLayer === undefined) {
-      return undefined;
-    }
-    // The newest listener runs first, so this one precedes the navigator's.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topLayer.onDismiss?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topLayer]);
+  // A layer without `onDismiss` still consumes Back, so that the screen below it stays open.
+  const dismissTopLayer = useCallback(() => topLayer?.onDismiss?.(), [topLayer]);
+  useAndroidBackHandler(topLayer === undefined ? null : dismissTopLayer);
 
   return (
     <>
@@ -36,7 +28,6 @@ export function OverlayStack({ layers, children }: OverlayStackProps): ReactNode
         <Animated.View
           key={layer.id}
           aria-hidden={layer !== topLayer}
-
           exiting={FADE_OUT}
           style={StyleSheet.absoluteFill}
         >
