@@ -9,6 +9,9 @@ import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
+// A label is one word in a third of the width, so it cannot wrap.
+const MAX_LABEL_SIZE_MULTIPLIER = 1.75;
+
 const TABS = [
   { routeName: 'Home', labelKey: 'ui.tabs.home', icon: 'swap-vertical-outline' },
   { routeName: 'People', labelKey: 'ui.tabs.people', icon: 'people-outline' },
@@ -35,7 +38,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             style={styles.tab}
           >
             <Icon name={icon} size="lg" color={color} />
-            <Text variant="badge" color={color} isCentered>
+            <Text
+              variant="badge"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={MAX_LABEL_SIZE_MULTIPLIER}
+            >
               {t(labelKey)}
             </Text>
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />

@@ -24,7 +24,6 @@ export const SIZES = {
   directionTile: 140,
   directionButton: 150,
   shutterButton: 72,
-  compactScreenWidth: 360,
   thumbnail: 48,
   thumbnailLarge: 64,
   avatarSmall: 28,
@@ -35,9 +34,12 @@ export const SIZES = {
   tabIndicator: 5,
   switchTrack: 40,
   switchThumb: 22,
-  dialogMaxWidth: 360,
+  dialogMaxWidth: 344,
   sheetMaxWidth: 560,
 };
+
+/** Upper limits for the window's width divided by the system font scale. */
+export const BREAKPOINTS = { compactScreen: 360, largeText: 220 };
 
 export const OPACITIES = { pressed: 0.7, disabled: 0.45 };
 

@@ -36,3 +36,13 @@ export const TYPOGRAPHY = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/**
+ * Large styles grow less than body text, as they do in both systems' own apps. At these limits they
+ * are 30 to 36 points high, and "$1,000,000.00" fits on one line of a screen 320 points wide.
+ */
+export const MAX_FONT_SIZE_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  headline: 1.4,
+  heading: 1.6,
+};

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type Tone, TONES } from '@/shared/theme/tones';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
@@ -26,11 +27,12 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
   const { foreground, background } = TONES[tone];
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <ActionMessage
         message={message}
         messageColor="text"

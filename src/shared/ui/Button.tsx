@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import type { ColorName } from '@/shared/theme/colors';
 import { FILLS, TONES } from '@/shared/theme/tones';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
@@ -50,6 +51,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -67,7 +69,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} color={foreground} />}
       <Text
         variant={size === 'small' ? 'controlStrong' : 'bodyStrong'}
         color={foreground}

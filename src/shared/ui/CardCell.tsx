@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 interface CardCellProps {
@@ -12,11 +13,12 @@ interface CardCellProps {
 /** Wraps a row of a virtualised list, so that consecutive rows look like one `Card`. */
 export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
 
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast ? styles.last : styles.overlap]}>
       {children}
-      {!isLast && <View style={styles.divider} />}
+      {!isLast && <View style={[styles.divider, !isLargeText && styles.dividerAfterThumbnail]} />}
     </View>
   );
 }
@@ -43,11 +45,12 @@ const createStyles = defineStyles(({ borderWidths, colors, radii, sizes, spacing
   overlap: { paddingBottom: borderWidths.thin, marginBottom: -borderWidths.thin },
   divider: {
     position: 'absolute',
-    // Aligns with the text of a ListRow.
-    start: spacing.md + sizes.thumbnail + spacing.md,
+    start: spacing.md,
     end: spacing.md,
     bottom: borderWidths.thin,
     height: borderWidths.thin,
     backgroundColor: colors.divider,
   },
+  // Aligns with the text of a ListRow.
+  dividerAfterThumbnail: { start: spacing.md + sizes.thumbnail + spacing.md },
 }));

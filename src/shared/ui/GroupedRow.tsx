@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,8 @@ export interface GroupedRowProps extends Pick<
   icon?: IconName;
   description?: string;
   value?: string;
+  /** A badge or control in place of `value`. It wraps below the label when both do not fit. */
+  valueElement?: ReactNode;
   /** Colours the icon and the label. */
   color?: 'accent' | 'danger';
   /** Replaces the chevron of a pressable row. Null shows nothing. */
@@ -30,6 +33,7 @@ export function GroupedRow({
   icon,
   description,
   value,
+  valueElement,
   color,
   accessory,
   onPress,
@@ -38,12 +42,14 @@ export function GroupedRow({
   ...accessibilityProps
 }: GroupedRowProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
+  const hasIcon = icon !== undefined && !isLargeText;
 
   const content = (
     <>
-      <View style={[styles.divider, icon && styles.dividerAfterIcon]} />
-      {icon && <Icon name={icon} color={color ?? 'textMuted'} />}
-      <View style={styles.text}>
+      <View style={[styles.divider, hasIcon && styles.dividerAfterIcon]} />
+      {hasIcon && <Icon name={icon} color={color ?? 'textMuted'} />}
+      <View style={[styles.text, valueElement !== undefined && styles.textWithValueElement]}>
         <View style={styles.labelAndValue}>
           <Text color={color} selectable={isLabelSelectable} style={styles.wrapping}>
             {label}
@@ -53,6 +59,7 @@ export function GroupedRow({
               {value}
             </Text>
           )}
+          {valueElement}
         </View>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
@@ -105,9 +112,11 @@ const createStyles = defineStyles(({ borderWidths, colors, iconSizes, sizes, spa
   },
   dividerAfterIcon: { start: spacing.lg + iconSizes.md + spacing.md },
   text: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  textWithValueElement: { paddingVertical: spacing.sm },
   labelAndValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

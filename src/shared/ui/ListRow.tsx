@@ -1,25 +1,38 @@
 import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends Omit<PressableProps, 'style'> {
+interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
+  /** A thumbnail or an avatar. It is omitted at large text sizes. */
+  leading: ReactNode;
   /** Reduces the minimum height, for a row with one line of text. */
   isCompact?: boolean;
+  children: ReactNode;
 }
 
-/** A pressable row that starts with a thumbnail or an avatar. Opaque, to cover swipe actions. */
-export function ListRow({ isCompact = false, ...pressableProps }: ListRowProps): ReactNode {
+/** A pressable row. It is opaque, to cover swipe actions. */
+export function ListRow({
+  leading,
+  isCompact = false,
+  children,
+  ...pressableProps
+}: ListRowProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
 
   return (
     <Touchable
       {...pressableProps}
       feedback="highlight"
       style={[styles.row, isCompact && styles.compact]}
-    />
+    >
+      {!isLargeText && leading}
+      {children}
+    </Touchable>
   );
 }
 

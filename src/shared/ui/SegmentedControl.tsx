@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type Fill, FILLS, TONES } from '@/shared/theme/tones';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -53,7 +55,9 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-              {segment.icon && <Icon name={segment.icon} size="sm" color={foreground} />}
+              {segment.icon && !isLargeText && (
+                <Icon name={segment.icon} size="sm" color={foreground} />
+              )}
               <Text variant="controlStrong" color={foreground}>
                 {segment.label}
               </Text>

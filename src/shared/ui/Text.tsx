@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/shared/theme/colors';
-import type { TextVariant } from '@/shared/theme/typography';
+import { MAX_FONT_SIZE_MULTIPLIERS, type TextVariant } from '@/shared/theme/typography';
 import { useTheme } from '@/shared/theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -25,6 +25,7 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
       {...textProps}
       style={[
         typography[variant],

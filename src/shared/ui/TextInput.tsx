@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import type { TextVariant } from '@/shared/theme/typography';
+import { MAX_FONT_SIZE_MULTIPLIERS, type TextVariant } from '@/shared/theme/typography';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
@@ -29,6 +29,7 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
       selectionHandleColor={colors.accent}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
       {...inputProps}
       style={[
         styles.input,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
@@ -20,12 +21,15 @@ interface FileSummaryProps {
 
 export function FileSummary({ icon, title, caption }: FileSummaryProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
 
   return (
     <View style={styles.row}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} size="lg" color="accent" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} size="lg" color="accent" />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textMuted">

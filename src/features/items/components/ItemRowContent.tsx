@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type PressableProps } from 'react-native';
 
 import { isMoneyItem, type Item } from '@/domain/item';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Badge } from '@/shared/ui/Badge';
 import { DIRECTION_STYLES } from '@/shared/ui/directionStyles';
@@ -34,6 +35,7 @@ export function ItemRowContent({
 }: ItemRowContentProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isCompactScreen } = useBreakpoints();
   const { formatDate, formatItemTitle } = useFormatters();
   const today = useAppSelector(selectToday);
   const personName = useAppSelector((state) =>
@@ -62,16 +64,21 @@ export function ItemRowContent({
     .filter((part) => part !== undefined)
     .map((part) => part.trim())
     .join(', ');
+  const lineStartStyle = isCompactScreen ? styles.compactLineStart : styles.lineStart;
 
   return (
-    <ListRow testID="item-row" aria-label={accessibleName} {...pressableProps}>
-      <ItemThumbnail item={item} />
+    <ListRow
+      testID="item-row"
+      aria-label={accessibleName}
+      leading={<ItemThumbnail item={item} />}
+      {...pressableProps}
+    >
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text
             variant="rowTitle"
             numberOfLines={isMoneyItem(item) ? MAX_MONEY_TITLE_LINE_COUNT : undefined}
-            style={styles.lineStart}
+            style={lineStartStyle}
           >
             {title}
             {titleSuffix !== '' && (
@@ -81,7 +88,7 @@ export function ItemRowContent({
           {badge && <Badge {...badge} />}
         </View>
         <View style={styles.line}>
-          <View style={[styles.lineStart, styles.direction]}>
+          <View style={[lineStartStyle, styles.direction]}>
             <Icon name={icon} size="xs" color={color} />
             <Text variant="caption" color="textMuted" style={styles.person}>
               <Text variant="labelStrong" color={color}>
@@ -110,6 +117,8 @@ const createStyles = defineStyles(({ spacing }) => ({
     rowGap: spacing.xxs,
   },
   lineStart: { flexGrow: 1, flexBasis: '50%' },
+  // Half of a compact line is too narrow for a large amount, so the text keeps its own width.
+  compactLineStart: { flexGrow: 1, flexShrink: 1 },
   direction: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  person: { flex: 1 },
+  person: { flexShrink: 1 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Direction } from '@/domain/item';
 import type { DirectionTotals } from '@/domain/totals';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 import { DIRECTION_STYLES } from '@/shared/ui/directionStyles';
@@ -11,7 +12,6 @@ import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
-import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { formatDirectionTotals } from '../model/personText';
 
 interface DirectionTileProps {
@@ -23,7 +23,7 @@ export function DirectionTile({ direction, totals }: DirectionTileProps): ReactN
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const isCompactScreen = useIsCompactScreen();
+  const { isCompactScreen } = useBreakpoints();
   const formatters = useFormatters();
   const { icon, color, containerColor } = DIRECTION_STYLES[direction];
   const label = t(`people.detail.${direction}`);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DIRECTIONS } from '@/domain/item';
 import type { Person } from '@/domain/person';
 import { formatPersonName } from '@/domain/personName';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Avatar } from '@/shared/ui/Avatar';
 import { Badge } from '@/shared/ui/Badge';
@@ -14,7 +15,6 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
-import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { usePersonTotals } from '../hooks/usePersonItems';
 
 const MAX_BADGE_COUNT_BESIDE_NAME = 2;
@@ -27,7 +27,7 @@ interface PersonRowProps {
 export const PersonRow = memo(function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isCompactScreen = useIsCompactScreen();
+  const { isCompactScreen } = useBreakpoints();
   const { formatAmount } = useFormatters();
   const totals = usePersonTotals(person.id);
 
@@ -51,8 +51,12 @@ export const PersonRow = memo(function PersonRow({ person, onPress }: PersonRowP
     .join(', ');
 
   return (
-    <ListRow testID="person-row" aria-label={accessibleName} onPress={() => onPress(person.id)}>
-      <Avatar name={person.displayName} />
+    <ListRow
+      testID="person-row"
+      aria-label={accessibleName}
+      leading={<Avatar name={person.displayName} />}
+      onPress={() => onPress(person.id)}
+    >
       <View style={styles.content}>
         <View style={styles.text}>
           <Text variant="rowTitle">{name}</Text>

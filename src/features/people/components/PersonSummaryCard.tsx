@@ -6,6 +6,7 @@ import { computeBalances, type Balance } from '@/domain/balance';
 import { DIRECTIONS } from '@/domain/item';
 import type { Person } from '@/domain/person';
 import { formatPersonName } from '@/domain/personName';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Avatar } from '@/shared/ui/Avatar';
 import { Button } from '@/shared/ui/Button';
@@ -26,6 +27,7 @@ interface PersonSummaryCardProps {
 export function PersonSummaryCard({ person }: PersonSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isCompactScreen, isLargeText } = useBreakpoints();
   const totals = usePersonTotals(person.id);
   const balances = computeBalances(usePersonItems(person.id));
   const [balanceToSettle, setBalanceToSettle] = useState<Balance | null>(null);
@@ -39,7 +41,7 @@ export function PersonSummaryCard({ person }: PersonSummaryCardProps): ReactNode
   return (
     <Card>
       <View style={styles.identity}>
-        <Avatar name={person.displayName} size="large" />
+        {!isLargeText && <Avatar name={person.displayName} size="large" />}
         <View style={styles.name}>
           <Text role="heading" variant={hasLongName(person) ? 'heading' : 'headline'}>
             {formatPersonName(person)}
@@ -56,7 +58,11 @@ export function PersonSummaryCard({ person }: PersonSummaryCardProps): ReactNode
       </View>
       {balances.map((balance) => (
         <View key={balance.currency} style={styles.balance}>
-          <BalanceText person={person} balance={balance} style={styles.balanceText} />
+          <BalanceText
+            person={person}
+            balance={balance}
+            style={isCompactScreen ? styles.compactBalanceText : styles.balanceText}
+          />
           <Button
             label={formatSettleLabel(balance)}
             variant="outline"
@@ -88,4 +94,6 @@ const createStyles = defineStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   balanceText: { flexGrow: 1, flexBasis: '45%' },
+  // The button moves to its own line before the amount has to break.
+  compactBalanceText: { flexGrow: 1, flexShrink: 1 },
 }));

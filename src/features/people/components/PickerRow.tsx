@@ -25,10 +25,10 @@ export function PickerRow({
     <ListRow
       testID="person-row"
       aria-label={detail === null ? title : `${title}, ${detail}`}
+      leading={<Avatar name={displayName} />}
       isCompact
       onPress={onPress}
     >
-      <Avatar name={displayName} />
       <View style={styles.text}>
         <Text variant="rowTitle" style={styles.wrapping}>
           {title}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DIRECTIONS, type Item } from '@/domain/item';
 import { ItemRow } from '@/features/items/components/ItemRow';
 import type { RootScreenProps } from '@/shared/navigation/routes';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Button } from '@/shared/ui/Button';
 import { DIRECTION_STYLES } from '@/shared/ui/directionStyles';
@@ -16,7 +17,6 @@ import { PersonMenuButton } from '../components/PersonMenuButton';
 import { PersonSummaryCard } from '../components/PersonSummaryCard';
 import { SectionedList } from '../components/SectionedList';
 import { ShareStatementButton } from '../components/ShareStatementButton';
-import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { usePersonItems } from '../hooks/usePersonItems';
 import { useRoutePerson } from '../hooks/useRoutePerson';
 
@@ -27,7 +27,7 @@ export function PersonDetailScreen({
   const { personId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isCompactScreen = useIsCompactScreen();
+  const { isCompactScreen } = useBreakpoints();
   const person = useRoutePerson(personId);
   const items = usePersonItems(personId);
   const { outstandingItems, returnedItems } = useMemo(() => partitionByStatus(items), [items]);

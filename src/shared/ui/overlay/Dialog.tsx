@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '@/shared/theme/metrics';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import { Button, type ButtonProps } from '../Button';
@@ -39,7 +40,7 @@ export function Dialog({
       label={title}
       position="center"
       onDismiss={onDismiss}
-      style={[styles.dialog, { marginBottom: insets.bottom }]}
+      style={[styles.dialog, { marginBottom: insets.bottom + SPACING.lg }]}
     >
       <ScrollView
         alwaysBounceVertical={false}

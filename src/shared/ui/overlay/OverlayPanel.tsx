@@ -82,7 +82,7 @@ export function OverlayPanel({
 const createStyles = defineStyles(({ colors, spacing }) => ({
   container: { flex: 1, alignItems: 'center', overflow: 'hidden' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,

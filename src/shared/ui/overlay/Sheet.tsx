@@ -10,6 +10,9 @@ import { useScrollPadding } from '../useScrollPadding';
 
 import { Overlay } from './Overlay';
 
+// The header does not scroll, so a long name in it would leave no height for the content.
+const MAX_TITLE_LINE_COUNT = 3;
+
 interface SheetProps {
   title: string;
   onDismiss: () => void;
@@ -41,7 +44,12 @@ export function Sheet({
       style={[styles.sheet, isTall && styles.tall]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={MAX_TITLE_LINE_COUNT}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton
@@ -84,6 +92,6 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
   },
   title: { flex: 1 },
   content: { gap: spacing.md },
-  contentAboveFooter: { paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

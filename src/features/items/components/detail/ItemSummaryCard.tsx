@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isOverdue, type Item } from '@/domain/item';
+import { isMoneyItem, isOverdue, type Item } from '@/domain/item';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
@@ -23,15 +24,18 @@ interface ItemSummaryCardProps {
 export function ItemSummaryCard({ item }: ItemSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isCompactScreen, isLargeText } = useBreakpoints();
   const { formatItemTitle } = useFormatters();
   const today = useAppSelector(selectToday);
   const { category, direction, status } = item;
   const overdueBadge = isOverdue(item, today) ? getStatusBadge(item, today) : null;
+  // An amount cannot wrap, so it needs the full width sooner than a title does.
+  const isIconHidden = isMoneyItem(item) ? isCompactScreen : isLargeText;
 
   return (
     <Card>
       <View style={styles.header}>
-        <CategoryIcon category={category} size="large" />
+        {!isIconHidden && <CategoryIcon category={category} size="large" />}
         <View style={styles.text}>
           <Text role="heading" variant="headline" selectable>
             {formatItemTitle(item)}

@@ -51,7 +51,7 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
           <GroupedRow
             icon="layers-outline"
             label={t('itemDetail.quantity')}
-            accessory={
+            valueElement={
               <QuantityStepper
                 value={form.quantityText}
                 maximum={getOutstandingQuantity(item)}

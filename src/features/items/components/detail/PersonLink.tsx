@@ -28,9 +28,9 @@ export function PersonLink({ item: { direction, personId } }: PersonLinkProps): 
       <ListRow
         isCompact
         aria-label={`${label} ${personName}`}
+        leading={<Avatar name={person?.displayName ?? personName} />}
         onPress={() => navigation.navigate('PersonDetail', { personId })}
       >
-        <Avatar name={person?.displayName ?? personName} />
         <View style={styles.text}>
           <Text variant="caption" color="textMuted">
             {label}

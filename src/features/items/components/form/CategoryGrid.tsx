@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CATEGORIES, type Category } from '@/domain/item';
 import { chooseCategory } from '@/domain/itemDraft';
-import { SIZES } from '@/shared/theme/metrics';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { CATEGORY_STYLES } from '@/shared/ui/categoryStyles';
 import { Chip, CHIP_HIT_SLOP } from '@/shared/ui/Chip';
@@ -29,9 +29,9 @@ export const CategoryGrid = memo(function CategoryGrid({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const separators = useAppSelector(selectLocale);
-  const { width, fontScale } = useWindowDimensions();
+  const { isCompactScreen } = useBreakpoints();
   // Where space is short, the tiles lose their icons before the grid loses a column.
-  const hasIcons = width / fontScale >= SIZES.compactScreenWidth;
+  const hasIcons = !isCompactScreen;
 
   return (
     <View style={styles.field}>

@@ -28,7 +28,6 @@ export function DetailRows({
   photo,
 }: DetailRowsProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { formatDateWithWeekday } = useFormatters();
   const { pickCalendarDate } = useDatePicker();
   const { pickReminder } = useReminderPicker(updateDraft);
@@ -70,16 +69,14 @@ export function DetailRows({
         <GroupedRow
           icon="layers-outline"
           label={t('itemForm.quantity')}
-          accessory={
-            <View style={styles.stepper}>
-              <QuantityStepper
-                value={draft.quantityText}
-                maximum={MAX_QUANTITY}
-                onChangeText={(quantityText) =>
-                  updateDraft((current) => ({ ...current, quantityText }))
-                }
-              />
-            </View>
+          valueElement={
+            <QuantityStepper
+              value={draft.quantityText}
+              maximum={MAX_QUANTITY}
+              onChangeText={(quantityText) =>
+                updateDraft((current) => ({ ...current, quantityText }))
+              }
+            />
           }
         />
       )}
@@ -107,6 +104,5 @@ function RowError({ message }: { message: string | undefined }): ReactNode {
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  stepper: { paddingVertical: spacing.xs },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -4,13 +4,17 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Direction } from '@/domain/item';
 import type { DirectionTotals } from '@/domain/totals';
-import { SIZES } from '@/shared/theme/metrics';
+import { SIZES, SPACING } from '@/shared/theme/metrics';
+import { type TextVariant, TYPOGRAPHY } from '@/shared/theme/typography';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { DIRECTION_STYLES } from '@/shared/ui/directionStyles';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useFormatters } from '@/store/hooks';
+
+/** The average width of a character in a formatted amount, relative to the font size. */
+const CHARACTER_WIDTH_EM = 0.58;
 
 interface SummaryTileProps {
   direction: Direction;
@@ -32,13 +36,22 @@ export function SummaryTile({ direction, totals, onPress }: SummaryTileProps): R
   const values = hasOnlyMoney
     ? amounts
     : [t('common.itemCount', { count: totals.nonMoneyItemCount }), ...amounts];
-  const [mainValue, ...additionalAmounts] = values;
+  const [mainValue = '', ...additionalAmounts] = values;
+  const additionalValues = additionalAmounts.map((amount) =>
+    t('home.summary.additionalAmount', { amount }),
+  );
+  // The tiles share a row equally, and stack before an amount has to break.
+  const minWidth = Math.max(
+    SIZES.summaryTile,
+    estimateTileWidth(mainValue, 'heading'),
+    ...additionalValues.map((value) => estimateTileWidth(value, 'labelStrong')),
+  );
 
   return (
     <Touchable
       aria-label={`${label} ${values.join(' + ')}`}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: SIZES.summaryTile * fontScale }]}
+      style={[styles.tile, { flexBasis: minWidth * fontScale }]}
     >
       <View style={styles.label}>
         <Icon name={DIRECTION_STYLES[direction].icon} size="xs" color="onSummary" />
@@ -50,14 +63,18 @@ export function SummaryTile({ direction, totals, onPress }: SummaryTileProps): R
         <Text variant="heading" color="onSummary" style={styles.value}>
           {mainValue}
         </Text>
-        {additionalAmounts.map((amount) => (
-          <Text key={amount} variant="labelStrong" color="onSummary" style={styles.value}>
-            {t('home.summary.additionalAmount', { amount })}
+        {additionalValues.map((value) => (
+          <Text key={value} variant="labelStrong" color="onSummary" style={styles.value}>
+            {value}
           </Text>
         ))}
       </View>
     </Touchable>
   );
+}
+
+function estimateTileWidth(text: string, variant: TextVariant): number {
+  return text.length * TYPOGRAPHY[variant].fontSize * CHARACTER_WIDTH_EM + 2 * SPACING.md;
 }
 
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
