@@ -12,7 +12,7 @@ test('a downloaded backup restores its records on an empty install', async ({ pa
   const backupPath = await (await download).path();
 
   // An item count selects the in-memory store, which ignores the sample in the browser's storage.
-  await openPreview(page, { data: '0' });
+  await openPreview(page, { data: 0 });
   await page.getByRole('tab', { name: 'Settings' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Restore' }).click();

@@ -1,18 +1,23 @@
 import type { Dataset } from '@/domain/dataset';
 import { createDatasetRepository } from '@/store/persistence/datasetRepository';
+import { createExtremeDataset } from '@dev/data/extremeDataset';
 import { generateDataset } from '@dev/data/generateDataset';
 import { createSampleDataset } from '@dev/data/sampleDataset';
 
+import { emulateFontScale } from './emulation/emulateFontScale';
 import { parsePreviewParameters, type PreviewParameters } from './previewParameters';
 import { readPreviewState, writePreviewState } from './previewState';
 import { createPreviewServices, type PreviewServices } from './services/createPreviewServices';
 import { type PictureName, renderPicture } from './services/pictures';
 
-type StoredDataKind = 'sample' | 'empty';
+type StoredDataKind = 'sample' | 'extreme' | 'empty';
 
 /** Creates the services that `queryString` describes and seeds their storage. */
 export async function initializePreview(queryString: string): Promise<PreviewServices> {
   const parameters = parsePreviewParameters(queryString);
+  if (parameters.fontScale !== 1) {
+    emulateFontScale(parameters.fontScale);
+  }
   const services =
     typeof parameters.data === 'number'
       ? await initializeInMemory(parameters, parameters.data)
@@ -43,7 +48,7 @@ async function initializeInMemory(
   return services;
 }
 
-/** Seeds on the first visit, and again only when the URL requests the other kind of data. */
+/** Seeds on the first visit, and again only when the URL requests another kind of data. */
 async function initializeFromStorage(
   parameters: PreviewParameters,
   requestedKind: StoredDataKind | undefined,
@@ -57,21 +62,25 @@ async function initializeFromStorage(
   localStorage.clear();
   const services = await createPreviewServices(parameters, { isPersistent: true });
   await services.photoStore.deleteAllPhotos();
-  if (dataKind === 'sample') {
-    await seedSampleData(services, parameters.currency);
+  if (dataKind !== 'empty') {
+    const sample = await createSampleWithPhotos(services, parameters.currency);
+    await seedDataset(services, dataKind === 'extreme' ? createExtremeDataset(sample) : sample);
   }
   writePreviewState('seededDataKind', dataKind);
   return services;
 }
 
-async function seedSampleData(services: PreviewServices, currency: string): Promise<void> {
+async function createSampleWithPhotos(
+  services: PreviewServices,
+  currency: string,
+): Promise<Dataset> {
   const [drill, controllers, tent] = await Promise.all([
     storePicture(services, 'drill'),
     storePicture(services, 'controllers'),
     storePicture(services, 'tent'),
   ]);
   const photoUris = { drill, controllers, tent };
-  await seedDataset(services, createSampleDataset(services.clock.getNow(), currency, photoUris));
+  return createSampleDataset(services.clock.getNow(), currency, photoUris);
 }
 
 async function storePicture({ photoStore }: PreviewServices, name: PictureName): Promise<string> {

@@ -15,8 +15,8 @@ function isLanguageTag(text: string): boolean {
 
 const previewParametersSchema = z.object({
   data: z
-    .union([z.enum(['sample', 'empty']), countSchema], {
-      error: `Expected "sample", "empty" or an item count up to ${MAX_ITEM_COUNT}`,
+    .union([z.enum(['sample', 'extreme', 'empty']), countSchema], {
+      error: `Expected "sample", "extreme", "empty" or an item count up to ${MAX_ITEM_COUNT}`,
     })
     .optional(),
   seed: z.coerce.number<number>().int().default(1),
@@ -25,6 +25,8 @@ const previewParametersSchema = z.object({
   /** Applies when `data` is an item count. */
   peopleCount: countSchema.min(1).optional(),
   contactCount: countSchema.optional(),
+  /** The system text size, where 2 is 200%. */
+  fontScale: z.coerce.number<number>().positive().default(1),
   locale: z.string().refine(isLanguageTag, 'Expected a BCP 47 tag such as de-DE').default('en-US'),
   currency: z.string().toUpperCase().pipe(currencyCodeSchema).default('USD'),
   contacts: z.enum(['granted', 'denied', 'limited']).default('granted'),

@@ -45,6 +45,11 @@ body {
   visibility: hidden;
 }
 
+/* On a phone, a flex item can be narrower than its longest word, which then breaks. */
+#root [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
 /* On a phone, a drag neither selects text nor picks up an image. */
 #root {
   user-select: none;

@@ -15,7 +15,11 @@ export const PEOPLE_SCENES: Scene[] = [
   { name: 'person', steps: openPerson('Maria Lopez') },
   {
     name: 'person-settle-dialog',
-    steps: [...openPerson('Maria Lopez'), clickButton(/^Settle up( USD)?$/), waitForRole('dialog')],
+    steps: [
+      ...openPerson('Maria Lopez'),
+      clickButton(/^Settle up( USD| CHF)?$/),
+      waitForRole('dialog'),
+    ],
   },
   { name: 'person-menu-sheet', steps: [...openManualPersonMenu, waitForRole('dialog')] },
   {
