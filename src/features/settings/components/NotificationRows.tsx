@@ -39,7 +39,8 @@ export function NotificationRows(): ReactNode {
         icon="shield-checkmark-outline"
         label={label}
         aria-label={badge ? `${label}, ${badge.label}` : label}
-        accessory={badge && <Badge {...badge} />}
+        valueElement={badge && <Badge {...badge} />}
+        accessory={null}
         onPress={changePermission}
       />
       {exactAlarmStatus === 'denied' && (
