@@ -8,7 +8,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function findChromiumInPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));
