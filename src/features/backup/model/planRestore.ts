@@ -2,6 +2,7 @@ import type { Dataset } from '@/domain/dataset';
 import { type Item, MAX_ITEM_COUNT } from '@/domain/item';
 import type { Person } from '@/domain/person';
 import type { Settings } from '@/domain/settings';
+import { i18n } from '@/shared/i18n/i18n';
 
 import type { Backup } from './readBackup';
 import { RestoreError } from './restoreError';
@@ -38,10 +39,15 @@ export function planRestore(
   storedPhotoUris: ReadonlySet<string>,
 ): RestorePlan {
   const localItemsById = new Map(local.items.map((item) => [item.id, item]));
-  const items = backup.items.flatMap(
-    (item) =>
-      planItem(item, localItemsById.get(item.id), findPhoto(backup, item), storedPhotoUris) ?? [],
-  );
+  const recoverablePersonIds = findRecoverablePersonIds(backup.people, local.people);
+  const items = backup.items.flatMap((backupItem) => {
+    const localItem = localItemsById.get(backupItem.id);
+    return (
+      planItem(backupItem, localItem, findPhoto(backup, backupItem), storedPhotoUris) ??
+      planPersonRecovery(localItem, recoverablePersonIds) ??
+      []
+    );
+  });
 
   const newCount = items.filter(({ item }) => !localItemsById.has(item.id)).length;
   if (local.items.length + newCount > MAX_ITEM_COUNT) {
@@ -57,7 +63,9 @@ export function planRestore(
   return {
     items,
     people: backup.people.filter(
-      ({ id }) => !localPersonIds.has(id) && (isEmptyInstall || referencedPersonIds.has(id)),
+      ({ id }) =>
+        recoverablePersonIds.has(id) ||
+        (!localPersonIds.has(id) && (isEmptyInstall || referencedPersonIds.has(id))),
     ),
     settings: isEmptyInstall ? mergeSettings(backup, local.settings) : null,
     summary: {
@@ -105,6 +113,25 @@ function planItem(
     return { item: localItem, photo };
   }
   return null;
+}
+
+/** Returns the ids that are a placeholder in `localPeople` and a named person in `backupPeople`. */
+function findRecoverablePersonIds(backupPeople: Person[], localPeople: Person[]): Set<string> {
+  const placeholderName = i18n.t('common.unknownPerson');
+  const placeholders = localPeople.filter(({ displayName }) => displayName === placeholderName);
+  const placeholderIds = new Set(placeholders.map(({ id }) => id));
+  const namedPeople = backupPeople.filter(({ displayName }) => displayName !== placeholderName);
+  return new Set(namedPeople.map(({ id }) => id).filter((id) => placeholderIds.has(id)));
+}
+
+/** An item that regains its person keeps every field, but counts as updated. */
+function planPersonRecovery(
+  localItem: Item | undefined,
+  recoverablePersonIds: ReadonlySet<string>,
+): PlannedItem | null {
+  return localItem !== undefined && recoverablePersonIds.has(localItem.personId)
+    ? { item: localItem, photo: 'none' }
+    : null;
 }
 
 function mergeSettings(backup: Backup, localSettings: Settings): Settings {

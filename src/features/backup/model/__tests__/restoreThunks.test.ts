@@ -1,6 +1,8 @@
-import { buildDataset, buildItem, buildSettings } from '@test/builders';
+import { buildDataset, buildItem, buildPerson, buildSettings } from '@test/builders';
 
-import { buildArchive } from './archives';
+import { pickBackup } from '../restoreThunks';
+
+import { buildArchive, ignoreProgress } from './archives';
 import { createInstall, getDataset, loadStoredDataset, restoreArchive } from './installs';
 
 const REMINDER = {
@@ -55,6 +57,43 @@ describe('records', () => {
     await restoreArchive(install, ARCHIVE);
 
     expect(await loadStoredDataset(install)).toEqual(LOCAL_DATASET);
+  });
+});
+
+describe('a local item whose person was lost', () => {
+  const editedItem = buildItem({ id: 'a', title: 'Saw', updatedAt: '2027-01-05T12:00:00.000Z' });
+  const dataset = buildDataset({ items: [editedItem], people: [] });
+  const archive = buildArchive({ items: [buildItem({ id: 'a' })] });
+
+  test('regains its person from the backup', async () => {
+    const install = await createInstall(dataset);
+
+    await restoreArchive(install, archive);
+
+    expect(getDataset(install).people).toEqual([buildPerson({ displayName: 'Maria Lopez' })]);
+  });
+
+  test.each([
+    ['has', 1, archive],
+    ['also lacks', 0, buildArchive({ items: [buildItem({ id: 'a' })], people: [] })],
+  ])(
+    'with a backup that %s the person, updatedCount is %i',
+    async (_description, expected, bytes) => {
+      const { store, services } = await createInstall(dataset);
+      services.documentStore.setPickedFile({ name: 'backup.zip', bytes });
+
+      const picked = await store.dispatch(pickBackup(ignoreProgress));
+
+      expect(picked?.plan.summary.updatedCount).toBe(expected);
+    },
+  );
+
+  test('keeps its later edit', async () => {
+    const install = await createInstall(dataset);
+
+    await restoreArchive(install, archive);
+
+    expect(getDataset(install).items).toEqual([editedItem]);
   });
 });
 
