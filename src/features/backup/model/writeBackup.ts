@@ -34,7 +34,8 @@ export async function writeBackup(
   const reportPhotoProgress = scaleProgress(reportProgress, jsonShare, 1);
   let missingPhotoCount = 0;
   await forEachWithProgress(photoUris, reportPhotoProgress, async (photoUri) => {
-    const bytes = await photoStore.readBytes(photoUri);
+    // An unreadable file counts as missing, because it would otherwise fail every backup.
+    const bytes = await photoStore.readBytes(photoUri).catch(() => null);
     if (bytes === null) {
       missingPhotoCount += 1;
     } else {

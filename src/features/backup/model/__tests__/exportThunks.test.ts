@@ -64,6 +64,15 @@ describe('the backup', () => {
     expect(result).toEqual({ status: 'saved', missingPhotoCount: 1 });
   });
 
+  test('is saved without a photo whose file cannot be read', async () => {
+    const { store, services } = await createInstall(DATASET, PHOTOS);
+    services.photoStore.failAlways('readBytes');
+
+    const result = await store.dispatch(exportBackup(SAVE));
+
+    expect(result).toEqual({ status: 'saved', missingPhotoCount: 1 });
+  });
+
   test.each([
     ['saved', '2027-01-07T11:00:00.000Z'],
     ['cancelled', null],
