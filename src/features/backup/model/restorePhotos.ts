@@ -34,9 +34,10 @@ export async function restorePhotos(
       },
     );
   } catch (error) {
-    for (const photoUri of photoUrisByItemId.values()) {
-      await photoStore.deletePhoto(photoUri);
-    }
+    // A failed deletion must not replace `error` or skip the other files.
+    await Promise.allSettled(
+      Array.from(photoUrisByItemId.values(), (photoUri) => photoStore.deletePhoto(photoUri)),
+    );
     throw error;
   }
 

@@ -139,4 +139,11 @@ describe.each([
 
     expect(getPhotoFiles(install)).toEqual([LOCAL_PHOTO]);
   });
+
+  test('remains the reported error when deleting that photo fails', async () => {
+    const install = await createInstall(LOCAL_DATASET, LOCAL_PHOTOS);
+    install.services.photoStore.failAlways('deletePhoto');
+
+    await expect(restoreWithInterruption(install)).rejects.toThrow(expectedError);
+  });
 });
