@@ -6,8 +6,8 @@ const MAX_INPUT_LENGTH = 40;
 
 // Captures the prefix, the number and the suffix. A dot after a letter ends the prefix: "Rs.50" is 50.
 const AMOUNT_PATTERN = /^(\D*[\p{L}\p{M}/]\.|\D*?) ?([.,]?\d(?:[\d.,' ]*[\d.,])?) ?(\D*)$/u;
-// These letters are currency symbols too, but "20k" or "2 M€" must not be read as 20 or 2.
-const MULTIPLIER_SUFFIX_PATTERN = /^[gklm](?!\p{L})/iu;
+// These letters are currency symbols too, but "20k", "2 M€" and "50p" are not 20, 2 and 50.
+const MULTIPLIER_SUFFIX_PATTERN = /^[gklmp](?!\p{L})/iu;
 // Groups of three digits, or of two before the last group as in India, with one kind of separator.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 

@@ -61,6 +61,8 @@ describe.each(Object.entries(SEPARATORS))('parseAmount in %s', (_languageTag, se
     '20 kr.',
     'Rs.20',
     'K20',
+    'P20',
+    '20 pounds',
     'S/ 20',
     '20円',
     '20 euros',
@@ -125,7 +127,7 @@ describe.each(Object.entries(SEPARATORS))('parseAmount in %s', (_languageTag, se
     expectError(text, 'notANumber');
   });
 
-  test.each(['20k', '20 K', '20k€', '2 M$', '2L', '50¢'])(
+  test.each(['20k', '20 K', '20k€', '2 M$', '2L', '50¢', '50p'])(
     'refuses %j, whose suffix scales the number',
     (text) => {
       expectError(text, 'notANumber');
