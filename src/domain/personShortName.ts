@@ -2,11 +2,12 @@ import type { Person } from './person';
 import { formatPersonName, getInitials } from './personName';
 import { foldText } from './text';
 
+const NAME_PREFIX_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof|the)$/i;
+
 /** Returns the shortest of "Ben", "Ben F." and the full name that is unique among `people`. */
 export function getShortName(person: Person, people: Person[]): string {
   const firstName = getFirstName(person);
-  // The first word of a name such as "🌻 Grandma", "Dr. Lee" or "+1 555 0199" identifies nobody.
-  if (!/\p{L}/u.test(firstName) || firstName.endsWith('.')) {
+  if (!isGivenName(firstName)) {
     return formatPersonName(person);
   }
   const foldedFirstName = foldText(firstName);
@@ -24,6 +25,11 @@ export function getShortName(person: Person, people: Person[]): string {
 
 function getFirstName({ displayName }: Person): string {
   return displayName.split(' ')[0] ?? displayName;
+}
+
+/** False for the first word of "🌻 Grandma", "+1 555 0199", "Dr. Lee", "Lee, Ana" or "Mr Lee". */
+function isGivenName(word: string): boolean {
+  return /\p{L}/u.test(word) && !/[.,]$/.test(word) && !NAME_PREFIX_PATTERN.test(word);
 }
 
 /** Returns an empty string for a name of one word. */

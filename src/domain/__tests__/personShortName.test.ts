@@ -11,6 +11,10 @@ test.each([
   ['Ben', 'Ben Foster', 'Ben'],
   ['🌻 Grandma', 'Ben', '🌻 Grandma'],
   ['Dr. Lee', 'Ben', 'Dr. Lee'],
+  ['Dr Lee', 'Ben', 'Dr Lee'],
+  ['Mrs Patel', 'Mrs Okafor', 'Mrs Patel'],
+  ['The Smiths', 'Ben', 'The Smiths'],
+  ['Lopez, Maria', 'Ben', 'Lopez, Maria'],
   ['+1 555 0199', 'Ben', '+1 555 0199'],
 ])('%j beside %j is shown as %j', (displayName, otherName, expected) => {
   const person = buildPerson({ displayName });

@@ -1,6 +1,6 @@
 import type { Contact } from '@/domain/contact';
 import { toDisplayName } from '@/domain/personName';
-import { foldText } from '@/domain/text';
+import { foldText, normalizeSingleLine } from '@/domain/text';
 import type { DeviceContact } from '@/services/contactSource';
 import type { Formatters } from '@/shared/i18n/formatters';
 
@@ -43,5 +43,5 @@ function toContact({ id, fullName, company, phoneNumber }: DeviceContact): Conta
 }
 
 function isNotBlank(text: string | null): boolean {
-  return text !== null && text.trim() !== '';
+  return text !== null && normalizeSingleLine(text) !== '';
 }

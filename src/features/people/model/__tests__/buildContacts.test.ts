@@ -21,6 +21,7 @@ function buildFromEntries(...entries: Partial<DeviceContact>[]): Contact[] {
 test.each([
   [{ fullName: ' Anna  Weiss ', company: 'Acme', phoneNumber: '555-0106' }, 'Anna Weiss'],
   [{ fullName: ' ', company: 'Acme', phoneNumber: '555-0106' }, 'Acme'],
+  [{ fullName: '\u200E', company: 'Acme' }, 'Acme'],
   [{ phoneNumber: '555-0106' }, '555-0106'],
 ])('the entry %j is named %j', (entry, displayName) => {
   expect(buildFromEntries(entry)).toMatchObject([{ displayName }]);
