@@ -28,24 +28,26 @@ function exportBundles(): void {
   runExpo(args, { cwd: PROJECT_ROOT, stdio: 'inherit' });
 }
 
-function readOutputJson(file: string): unknown {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, file), 'utf8'));
+function readOutputJson(relativePath: string): unknown {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
 }
 
-function assertProductionSources(bundleFile: string): void {
-  const { sources } = sourceMapSchema.parse(readOutputJson(`${bundleFile}.map`));
+function assertProductionSources(bundlePath: string): void {
+  const { sources } = sourceMapSchema.parse(readOutputJson(`${bundlePath}.map`));
   // Guards against a change in the path format, which would make the next check pass vacuously.
   if (!sources.includes('/index.ts')) {
-    throw new Error(`The source map of ${bundleFile} does not list the entry point "/index.ts"`);
+    throw new Error(`The source map of ${bundlePath} does not list the entry point "/index.ts"`);
   }
   const developmentSources = sources.filter(isDevelopmentSource);
   if (developmentSources.length > 0) {
-    throw new Error(`${bundleFile} contains development code:\n${developmentSources.join('\n')}`);
+    throw new Error(`${bundlePath} contains development code:\n${developmentSources.join('\n')}`);
   }
 }
 
-function getMegabytes(files: string[]): number {
-  const byteCounts = files.map((file) => statSync(path.join(OUTPUT_DIRECTORY, file)).size);
+function getMegabytes(relativePaths: string[]): number {
+  const byteCounts = relativePaths.map(
+    (relativePath) => statSync(path.join(OUTPUT_DIRECTORY, relativePath)).size,
+  );
   return byteCounts.reduce((total, byteCount) => total + byteCount, 0) / 1_000_000;
 }
 

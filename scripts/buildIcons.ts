@@ -33,10 +33,10 @@ function createMarkLayer(colors: MarkColors, scale: number): string {
 }
 
 /** Renders `layers`, SVG fragments ordered from back to front, to a square PNG in assets/. */
-function writeIcon(file: string, pixelSize: number, layers: string[]): void {
+function writeIcon(relativePath: string, pixelSize: number, layers: string[]): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 96 96">${layers.join('')}</svg>`;
   const image = new Resvg(svg, { fitTo: { mode: 'width', value: pixelSize } }).render();
-  const outputPath = path.join(ASSET_DIRECTORY, file);
+  const outputPath = path.join(ASSET_DIRECTORY, relativePath);
   mkdirSync(path.dirname(outputPath), { recursive: true });
   writeFileSync(outputPath, image.asPng());
 }
@@ -53,6 +53,6 @@ writeIcon('splash-light.png', 1024, [createMarkLayer(ON_LIGHT, 1)]);
 writeIcon('splash-dark.png', 1024, [createMarkLayer(ON_DARK, 1)]);
 
 for (const [density, pixelSize] of Object.entries(NOTIFICATION_SIZE_BY_DENSITY)) {
-  const file = `android/drawable-${density}/ic_notification.png`;
-  writeIcon(file, pixelSize, [createMarkLayer(MONOCHROME, 1)]);
+  const relativePath = `android/drawable-${density}/ic_notification.png`;
+  writeIcon(relativePath, pixelSize, [createMarkLayer(MONOCHROME, 1)]);
 }

@@ -17,13 +17,13 @@ export interface FakePermission<Answer extends string = PermissionAnswer> {
 export function createFakePermission<Answer extends string>(
   answer: Answer,
 ): FakePermission<Answer> {
-  const changes = createEmitter();
+  const changeEvents = createEmitter();
   let status: Answer | 'undetermined' = 'undetermined';
   let requestCount = 0;
 
   function setPermissionStatus(nextStatus: Answer | 'undetermined'): void {
     status = nextStatus;
-    changes.emit();
+    changeEvents.emit();
   }
 
   return {
@@ -37,7 +37,7 @@ export function createFakePermission<Answer extends string>(
     },
     peekPermissionStatus: () => status,
     setPermissionStatus,
-    onPermissionChange: changes.subscribe,
+    onPermissionChange: changeEvents.subscribe,
     getPermissionRequestCount: () => requestCount,
   };
 }

@@ -48,13 +48,13 @@ export function createFakeScheduler(
 ): FakeScheduler {
   const permission = createFakePermission(permissionAnswer);
   const failures = createFailureInjector<Operation>();
-  const taps = createEmitter<string>();
-  const displays = createEmitter<DisplayedNotification>();
+  const tapEvents = createEmitter<string>();
+  const displayEvents = createEmitter<DisplayedNotification>();
   const alarms = new Map<string, { entry: ScheduledNotification; cancelTimer: () => void }>();
   const queuedTapItemIds: string[] = [];
   const callLog: FakeScheduler['callLog'] = [];
   const testNotifications: FakeScheduler['testNotifications'] = [];
-  let delivered: ScheduledNotification[] = [];
+  let deliveredEntries: ScheduledNotification[] = [];
   let exactAlarmStatus: ExactAlarmStatus = 'granted';
   let isDeliverySuspended = false;
 
@@ -89,8 +89,8 @@ export function createFakeScheduler(
     }
     removeAlarm(notificationId);
     if (hasPermission()) {
-      delivered = [...delivered, entry];
-      displays.emit(entry);
+      deliveredEntries = [...deliveredEntries, entry];
+      displayEvents.emit(entry);
     }
   }
 
@@ -119,7 +119,7 @@ export function createFakeScheduler(
     async cancelAll() {
       recordCall('cancelAll');
       dropAlarms();
-      delivered = [];
+      deliveredEntries = [];
     },
     async listScheduled() {
       recordCall('listScheduled');
@@ -130,8 +130,8 @@ export function createFakeScheduler(
       return permission.requestPermission();
     },
     onOpen(handler) {
-      const unsubscribe = taps.subscribe(handler);
-      queuedTapItemIds.splice(0).forEach(taps.emit);
+      const unsubscribe = tapEvents.subscribe(handler);
+      queuedTapItemIds.splice(0).forEach(tapEvents.emit);
       return unsubscribe;
     },
     getExactAlarmStatus: async () => exactAlarmStatus,
@@ -139,7 +139,7 @@ export function createFakeScheduler(
       recordCall('displayTestNotification');
       if (hasPermission()) {
         testNotifications.push({ title, body });
-        displays.emit({ itemId: null, title, body });
+        displayEvents.emit({ itemId: null, title, body });
       }
     },
     openNotificationSettings: async () => recordCall('openNotificationSettings'),
@@ -148,11 +148,11 @@ export function createFakeScheduler(
     callLog,
     testNotifications,
     getScheduled,
-    getDelivered: () => delivered,
+    getDelivered: () => deliveredEntries,
     fireNotification,
     tapNotification(itemId) {
-      if (taps.hasHandlers()) {
-        taps.emit(itemId);
+      if (tapEvents.hasHandlers()) {
+        tapEvents.emit(itemId);
       } else {
         queuedTapItemIds.push(itemId);
       }
@@ -171,6 +171,6 @@ export function createFakeScheduler(
         .filter((entry) => entry.fireAt <= clock.getNow())
         .forEach((entry) => fireNotification(entry.notificationId));
     },
-    onDisplay: displays.subscribe,
+    onDisplay: displayEvents.subscribe,
   };
 }

@@ -14,7 +14,7 @@ export interface FakeShareService extends ShareService, FailureControls<keyof Sh
 
 export function createFakeShareService(documentStore: FakeDocumentStore): FakeShareService {
   const failures = createFailureInjector<keyof ShareService>();
-  const shares = createEmitter<SharedContent>();
+  const shareEvents = createEmitter<SharedContent>();
   const sharedTexts: string[] = [];
   const sharedFiles: ExportedFile[] = [];
 
@@ -22,17 +22,17 @@ export function createFakeShareService(documentStore: FakeDocumentStore): FakeSh
     ...failures.controls,
     sharedTexts,
     sharedFiles,
-    onShare: shares.subscribe,
+    onShare: shareEvents.subscribe,
     async shareText(text) {
       failures.throwIfInjected('shareText', text);
       sharedTexts.push(text);
-      shares.emit({ text });
+      shareEvents.emit({ text });
     },
     async shareFile(file, mimeType) {
       failures.throwIfInjected('shareFile');
       const exportedFile = documentStore.exportFile(file, mimeType);
       sharedFiles.push(exportedFile);
-      shares.emit({ file: exportedFile });
+      shareEvents.emit({ file: exportedFile });
     },
   };
 }

@@ -101,13 +101,24 @@ test('a launch deletes the temporary files of the previous process', async () =>
   expect(services.documentStore.getTemporaryFileNames()).toEqual([]);
 });
 
-test('a stopped store ignores midnight and the foreground', async () => {
+test('a stopped store ignores midnight', async () => {
   const { store, services, restartApp } = await createTestStore({
     now: new Date('2027-05-10T12:00'),
   });
   await restartApp();
 
   services.clock.setNow(new Date('2027-05-11T12:00'));
+
+  expect(selectToday(store.getState())).toBe('2027-05-10');
+});
+
+test('a stopped store ignores a return to the foreground', async () => {
+  const { store, services, restartApp } = await createTestStore({
+    now: new Date('2027-05-10T20:00'),
+  });
+  await restartApp();
+
+  setTimeZone('Asia/Tokyo');
   services.appLifecycle.emitForeground();
 
   expect(selectToday(store.getState())).toBe('2027-05-10');

@@ -60,7 +60,7 @@ export async function forEachBatch<Value>(
   }
 }
 
-/** Calls `processValue` for one value at a time, with an equal share of the progress for each. */
+/** Calls `processValue` for one value at a time, with an equal progress range for each. */
 export async function forEachWithProgress<Value>(
   values: readonly Value[],
   reportProgress: ReportProgress,

@@ -26,15 +26,19 @@ export async function readBackup(
 ): Promise<Backup> {
   const entries = await listZipEntries(file, () => reportProgress(0));
   const jsonEntry = await findJsonEntry(file, entries);
-  const jsonShare = jsonEntry.byteLength / (jsonEntry.byteLength + file.byteLength);
-  const records = await readRecords(file, jsonEntry, scaleProgress(reportProgress, 0, jsonShare));
+  const jsonFraction = jsonEntry.byteLength / (jsonEntry.byteLength + file.byteLength);
+  const records = await readRecords(
+    file,
+    jsonEntry,
+    scaleProgress(reportProgress, 0, jsonFraction),
+  );
 
   const rootDirectory = jsonEntry.name.slice(0, -JSON_ENTRY_NAME.length);
   const photoEntries = findPhotoEntries(entries, rootDirectory, listPhotoUris(records.items));
   const damagedPhotoUris = await findDamagedPhotos(
     file,
     photoEntries,
-    scaleProgress(reportProgress, jsonShare, 1),
+    scaleProgress(reportProgress, jsonFraction, 1),
   );
 
   return { ...records, photoEntries, damagedPhotoUris };

@@ -25,13 +25,13 @@ export async function writeBackup(
 ): Promise<{ missingPhotoCount: number }> {
   const photoUris = listPhotoUris(dataset.items);
   const totalWeight = dataset.items.length + photoUris.length * PHOTO_PROGRESS_WEIGHT;
-  const jsonShare = dataset.items.length / Math.max(totalWeight, 1);
+  const jsonFraction = dataset.items.length / Math.max(totalWeight, 1);
   const zipWriter = createZipWriter(file, createdAt);
 
   const jsonEntry = zipWriter.addEntry(JSON_ENTRY_NAME, 'deflate');
-  await writeJson(jsonEntry, dataset, createdAt, scaleProgress(reportProgress, 0, jsonShare));
+  await writeJson(jsonEntry, dataset, createdAt, scaleProgress(reportProgress, 0, jsonFraction));
 
-  const reportPhotoProgress = scaleProgress(reportProgress, jsonShare, 1);
+  const reportPhotoProgress = scaleProgress(reportProgress, jsonFraction, 1);
   let missingPhotoCount = 0;
   await forEachWithProgress(photoUris, reportPhotoProgress, async (photoUri) => {
     // An unreadable file counts as missing, because it would otherwise fail every backup.

@@ -81,7 +81,15 @@ test('getItem rejects when a chunk is missing', async () => {
   await expect(chunkedStore.getItem('key')).rejects.toThrow('Chunk "key.chunk.0.1" is missing');
 });
 
-test('removeItem removes the key and its chunks, and no other key', async () => {
+test('removeItem removes the key and its chunks', async () => {
+  await chunkedStore.setItem('key', LONG_VALUE);
+
+  await chunkedStore.removeItem('key');
+
+  expect(await keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('removeItem keeps another key with the same prefix', async () => {
   await chunkedStore.setItem('key', LONG_VALUE);
   await chunkedStore.setItem('key2', 'short');
 
