@@ -75,6 +75,17 @@ export function suggestSameDayReminderAt(dueOn: CalendarDate | null, now: Date):
   return instants.find((instant) => instant.getTime() >= earliestTime) ?? null;
 }
 
+/** Returns a replacement for a passed reminder: `day0`, a time later today, or null without one. */
+export function suggestPendingReminder(
+  { dueOn, reminderKind }: ItemDraft,
+  { settings, now }: DraftContext,
+): 'day0' | Date | null {
+  const isDay0Pending =
+    dueOn !== null && computeReminderAt(dueOn, 'day0', getReminderTimeOfDay(settings)) > now;
+  // A stored `day0` keeps its passed time after a change to a later time of day.
+  return isDay0Pending && reminderKind !== 'day0' ? 'day0' : suggestSameDayReminderAt(dueOn, now);
+}
+
 /**
  * Returns the `reminderAt` to store. An unchanged reminder keeps its stored time, which can differ
  * from the computed one after a change of time zone or time of day.

@@ -31,3 +31,9 @@ export function extendDueDate(
   const reminderAt = computeReminderAt(dueOn, reminderKind, timeOfDay).toISOString();
   return { ...item, dueOn, reminderKind, reminderAt };
 }
+
+/** Restores the fields that `extendDueDate` changes, and keeps every other field of `item`. */
+export function revertExtension(item: Item, itemBeforeExtension: Item): Item {
+  const { dueOn, reminderKind, reminderAt } = itemBeforeExtension;
+  return { ...item, dueOn, reminderKind, reminderAt };
+}

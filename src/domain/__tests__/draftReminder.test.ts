@@ -5,6 +5,7 @@ import {
   chooseReminder,
   getReminderStatus,
   resolveReminderAt,
+  suggestPendingReminder,
   suggestSameDayReminderAt,
   validateReminder,
 } from '../draftReminder';
@@ -118,6 +119,25 @@ describe('getReminderStatus', () => {
     const draft = buildEditDraft(storedItem, { dueOn: '2027-01-14', reminderKind: 'day1' });
 
     expect(getReminderStatus(draft, buildContext({ storedItem }))).toBe('returned');
+  });
+});
+
+describe('suggestPendingReminder at noon on 7 January', () => {
+  test.each([
+    ['2027-01-08', 'day0'],
+    ['2027-01-07', new Date(2027, 0, 7, 18, 0)],
+    ['2027-01-06', null],
+  ])('for dueOn %s it suggests %s', (dueOn, expected) => {
+    const draft = buildDraft({ dueOn, reminderKind: 'day1' });
+
+    expect(suggestPendingReminder(draft, buildContext())).toEqual(expected);
+  });
+
+  test('it does not suggest day0 when day0 is already selected', () => {
+    const draft = buildDraft({ dueOn: '2027-01-07', reminderKind: 'day0' });
+    const context = buildContext({ settings: buildSettings({ reminderHour: 15 }) });
+
+    expect(suggestPendingReminder(draft, context)).toEqual(new Date(2027, 0, 7, 18, 0));
   });
 });
 

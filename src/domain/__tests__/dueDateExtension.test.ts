@@ -1,6 +1,6 @@
 import { buildItem, buildItemWithReminder } from '@test/builders';
 
-import { computeExtendedDueDate, extendDueDate } from '../dueDateExtension';
+import { computeExtendedDueDate, extendDueDate, revertExtension } from '../dueDateExtension';
 
 describe('computeExtendedDueDate on 3 May', () => {
   test.each([
@@ -59,4 +59,11 @@ describe('extendDueDate at noon on 3 May', () => {
       reminderAt: new Date(2027, 4, 10, 9, 0).toISOString(),
     });
   });
+});
+
+test('revertExtension restores only the due date and the reminder', () => {
+  const originalItem = buildItemWithReminder('2027-05-03T10:30', { reminderKind: 'custom' });
+  const extendedItem = buildItemWithReminder('2027-05-10T09:00', { title: 'Saw' });
+
+  expect(revertExtension(extendedItem, originalItem)).toEqual({ ...originalItem, title: 'Saw' });
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/calendarDate';
-import { computeExtendedDueDate, extendDueDate } from '@/domain/dueDateExtension';
+import { computeExtendedDueDate, extendDueDate, revertExtension } from '@/domain/dueDateExtension';
+import type { Item } from '@/domain/item';
 import { getReminderTimeOfDay } from '@/domain/settings';
 import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
 import { useOptionSheet } from '@/shared/ui/overlay/useOptionSheet';
@@ -11,12 +12,12 @@ import { updateItems } from '@/store/itemThunks';
 import { selectSettings, selectToday } from '@/store/selectors';
 
 /** Returns the function that asks for a later due date and applies it. */
-export function useDueDateExtension(): (itemId: string, dueOn: CalendarDate) => Promise<void> {
+export function useDueDateExtension(item: Item): (dueOn: CalendarDate) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const settings = useAppSelector(selectSettings);
-  const { formatDateWithWeekday } = useFormatters();
+  const { formatDateWithWeekday, formatItemTitle } = useFormatters();
   const pickOption = useOptionSheet();
   const { pickCalendarDate } = useDatePicker();
   const showSnackbar = useSnackbar();
@@ -51,15 +52,27 @@ export function useDueDateExtension(): (itemId: string, dueOn: CalendarDate) => 
     return option === null ? null : dates[option];
   }
 
-  return async (itemId, dueOn) => {
+  function undoExtension(): void {
+    dispatch(updateItems([item.id], (storedItem) => revertExtension(storedItem, item)));
+  }
+
+  return async (dueOn) => {
     const newDueOn = await pickExtendedDueDate(dueOn);
     if (newDueOn === null) {
       return;
     }
     const timeOfDay = getReminderTimeOfDay(settings);
-    dispatch(updateItems([itemId], (item, now) => extendDueDate(item, newDueOn, timeOfDay, now)));
+    dispatch(
+      updateItems([item.id], (storedItem, now) =>
+        extendDueDate(storedItem, newDueOn, timeOfDay, now),
+      ),
+    );
     showSnackbar({
-      message: t('itemDetail.extend.extended', { date: formatDateWithWeekday(newDueOn) }),
+      message: t('itemDetail.extend.extended', {
+        title: formatItemTitle(item),
+        date: formatDateWithWeekday(newDueOn),
+      }),
+      action: { label: t('common.undo'), onPress: undoExtension },
     });
   };
 }

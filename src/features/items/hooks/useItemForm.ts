@@ -51,7 +51,7 @@ export function useItemForm(params: ItemFormParams): ItemForm {
     onSubmit: (draft): Promise<void> => saveAndClose(draft),
   });
   const { values, initialValues, submitCount, dirty, setValues } = formik;
-  const saveAndClose = useSaveOrDiscard(params.itemId, dirty);
+  const saveAndClose = useSaveOrDiscard(params, dirty);
   const updateDraft = useCallback<UpdateDraft>(
     (getNextDraft) => void setValues(getNextDraft),
     [setValues],

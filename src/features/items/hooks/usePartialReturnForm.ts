@@ -52,6 +52,7 @@ export function usePartialReturnForm(item: Item, onSaved: () => void): PartialRe
     const date = await pickCalendarDate({
       title: t('itemDetail.returnedOn'),
       value: returnedOn,
+      minimum: item.borrowedOn,
       maximum: today,
     });
     if (date !== null) {

@@ -9,6 +9,7 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useDialog } from '@/shared/ui/overlay/useDialog';
 import { useAppDispatch } from '@/store/hooks';
 
+import type { ItemFormParams } from '../model/draftSelectors';
 import { saveDraft } from '../model/saveDraft';
 
 import { useSavedItemNotice } from './useSavedItemNotice';
@@ -18,7 +19,7 @@ import { useSavedItemNotice } from './useSavedItemNotice';
  * needs a confirmation: Close, Android's Back and the iOS swipe.
  */
 export function useSaveOrDiscard(
-  itemId: string | undefined,
+  { itemId, sourceItemId }: ItemFormParams,
   isDirty: boolean,
 ): (draft: ItemDraft) => Promise<void> {
   const { t } = useTranslation();
@@ -69,7 +70,12 @@ export function useSaveOrDiscard(
     saveStatusRef.current = 'saved';
     systemUi.playLightHaptic();
     Keyboard.dismiss();
-    navigation.goBack();
+    if (sourceItemId === undefined) {
+      navigation.goBack();
+    } else {
+      // The previous screen shows the returned source item, which resembles the saved one.
+      navigation.popTo('ItemDetail', { itemId: result.item.id });
+    }
     showSavedItemNotice(result.item);
   };
 }

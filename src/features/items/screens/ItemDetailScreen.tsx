@@ -19,7 +19,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
     <Screen>
       <Header onBack={() => navigation.goBack()} />
       {item ? (
-        <ItemDetail item={item} />
+        <ItemDetail key={item.id} item={item} />
       ) : (
         <EmptyState icon="trash-outline" title={t('itemDetail.missing')} />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Footer } from '@/shared/ui/Footer';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScreenScrollView } from '@/shared/ui/ScreenScrollView';
+import { useSnackbarController } from '@/shared/ui/snackbar/snackbarContext';
 import { useAppSelector } from '@/store/hooks';
 
 import { AmountField } from '../components/form/AmountField';
@@ -37,7 +38,13 @@ export function ItemFormScreen({
   const { scrollViewRef, recordLayout } = useFirstErrorScroll(form);
   const isItemLimitReached = useAppSelector(selectIsItemLimitReached);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hideSnackbar } = useSnackbarController();
   const { draft, errors, updateDraft } = form;
+
+  // With the keyboard open, the previous screen's snackbar would cover the due date chips.
+  useEffect(() => {
+    hideSnackbar();
+  }, [hideSnackbar]);
 
   return (
     <Screen>

@@ -17,13 +17,13 @@ export const itemDetail = {
     upcoming_other: '{{date}} · in {{count}} days',
   },
   returnedOn: 'Returned on',
-  reopened: '{{title}} is outstanding again',
+  reopened: '{{title}} reopened',
   quantity: 'Quantity',
   reminder: {
     label: 'Reminder',
     off: 'Off',
     passed: 'Reminder time has passed',
-    followUp: 'Repeats weekly once it is overdue',
+    followUp: 'Repeats weekly while overdue',
     failed: "Your phone couldn't update this reminder.",
     followUpOffer: 'Want a weekly reminder for everything that is overdue?',
     enableFollowUps: 'Turn on',
@@ -49,11 +49,21 @@ export const itemDetail = {
     day: '1 day',
     week: '1 week',
     pick: 'Pick a date',
-    extended: 'Now due {{date}}',
+    extended: '{{title}} now due {{date}}',
   },
   repeat: { lent: 'Lend again', borrowed: 'Borrow again' },
   partialReturn: {
     action: 'Part return',
+    prompt: {
+      units: {
+        lent: '{{outstanding}} still out. How many came back?',
+        borrowed: '{{outstanding}} still out. How many did you give back?',
+      },
+      amount: {
+        lent: '{{outstanding}} left. How much came back?',
+        borrowed: '{{outstanding}} left. How much did you pay back?',
+      },
+    },
     amount: 'Amount',
     invalidQuantity: 'Enter a whole number, 1 or more.',
     exceedsOutstanding: "That's more than the {{outstanding}} still outstanding.",

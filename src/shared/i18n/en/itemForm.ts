@@ -24,6 +24,7 @@ export const itemForm = {
   customReminder: 'Remind me on',
   presetPassed: 'Already passed',
   remindLaterToday: 'Remind me at {{time}}',
+  remindOnDueDate: 'Remind me on the day',
   reminderStatus: {
     noDueDate: 'Set a due date to get a reminder',
     none: 'No reminder',

@@ -25,7 +25,7 @@ export function ItemActionBar({ item }: ItemActionBarProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const runAction = useAsyncAction();
-  const extendItem = useDueDateExtension();
+  const extendItem = useDueDateExtension(item);
   const [isPartialReturnOpen, setIsPartialReturnOpen] = useState(false);
   const { id, direction, dueOn } = item;
   const isOutstanding = item.status === 'outstanding';
@@ -43,7 +43,7 @@ export function ItemActionBar({ item }: ItemActionBarProps): ReactNode {
         <ActionTile
           icon="time-outline"
           label={t('itemDetail.extend.action')}
-          onPress={() => void extendItem(id, dueOn)}
+          onPress={() => void extendItem(dueOn)}
         />
       )}
       {canReturnPartially(item) && (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOutstandingQuantity, isMoneyItem, type Item } from '@/domain/item';
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Button } from '@/shared/ui/Button';
-import { FieldError } from '@/shared/ui/FieldError';
 import { GroupedRow } from '@/shared/ui/GroupedRow';
 import { Sheet } from '@/shared/ui/overlay/Sheet';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -12,8 +12,9 @@ import { TextField } from '@/shared/ui/TextField';
 import { useFormatters } from '@/store/hooks';
 
 import { usePartialReturnForm } from '../../hooks/usePartialReturnForm';
-import { formatRemainder } from '../../model/itemText';
+import { formatQuantity } from '../../model/itemText';
 import { QuantityStepper } from '../QuantityStepper';
+import { RowError } from '../RowError';
 
 interface PartialReturnSheetProps {
   item: Item;
@@ -22,10 +23,13 @@ interface PartialReturnSheetProps {
 
 export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const formatters = useFormatters();
   const form = usePartialReturnForm(item, onClose);
   const isMoney = isMoneyItem(item);
-  const isAmountError = isMoney && form.error?.field === 'quantityText';
+  const outstandingQuantity = getOutstandingQuantity(item);
+  const quantityError = form.error?.field === 'quantityText' ? form.error.message : undefined;
+  const dateError = form.error?.field === 'returnedOn' ? form.error.message : undefined;
 
   return (
     <Sheet
@@ -33,17 +37,26 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
       onDismiss={onClose}
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      <Text color="textMuted">{formatRemainder(item, formatters)}</Text>
+      <Text color="textMuted">
+        {t(`itemDetail.partialReturn.prompt.${isMoney ? 'amount' : 'units'}.${item.direction}`, {
+          outstanding: formatQuantity(item, outstandingQuantity, formatters),
+        })}
+      </Text>
       {isMoney && (
         <TextField
           autoFocus
           label={t('itemDetail.partialReturn.amount')}
-          variant="title"
+          variant="headline"
           inputMode="decimal"
           value={form.quantityText}
-          error={isAmountError ? form.error?.message : undefined}
+          error={quantityError}
           onChangeText={form.changeQuantityText}
           onSubmitEditing={form.submitForm}
+          trailing={
+            <Text variant="labelStrong" color="textMuted" style={styles.currency}>
+              {item.currency}
+            </Text>
+          }
         />
       )}
       <RowGroup>
@@ -54,20 +67,25 @@ export function PartialReturnSheet({ item, onClose }: PartialReturnSheetProps): 
             valueElement={
               <QuantityStepper
                 value={form.quantityText}
-                maximum={getOutstandingQuantity(item)}
+                maximum={outstandingQuantity}
                 onChangeText={form.changeQuantityText}
               />
             }
           />
         )}
+        {!isMoney && <RowError message={quantityError} />}
         <GroupedRow
           icon="calendar-outline"
           label={t('itemDetail.returnedOn')}
           value={formatters.formatDateWithWeekday(form.returnedOn)}
           onPress={() => void form.pickReturnDate()}
         />
+        <RowError message={dateError} />
       </RowGroup>
-      {!isAmountError && <FieldError message={form.error?.message} />}
     </Sheet>
   );
 }
+
+const createStyles = defineStyles(({ spacing }) => ({
+  currency: { paddingHorizontal: spacing.md },
+}));

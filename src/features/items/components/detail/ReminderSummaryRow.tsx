@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getFirstPendingFollowUpDate, listFollowUpTimes } from '@/domain/followUp';
 import type { Item } from '@/domain/item';
 import { isRemindable } from '@/domain/reminderPlan';
 import { useServices } from '@/services/useServices';
@@ -16,7 +17,7 @@ export function ReminderSummaryRow({ item }: ReminderSummaryRowProps): ReactNode
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDateTime } = useFormatters();
-  const { overdueFollowUpsEnabled } = useAppSelector(selectSettings);
+  const settings = useAppSelector(selectSettings);
 
   function getSummary(): Pick<GroupedRowProps, 'value' | 'description'> {
     if (item.reminderKind === 'none') {
@@ -25,15 +26,16 @@ export function ReminderSummaryRow({ item }: ReminderSummaryRowProps): ReactNode
     if (!isRemindable(item)) {
       return { value: t('itemDetail.reminder.off') };
     }
+    const now = clock.getNow();
     const reminderAt = new Date(item.reminderAt);
-    const value = formatDateTime(reminderAt);
-    if (reminderAt > clock.getNow()) {
-      return { value };
+    if (reminderAt > now) {
+      return { value: formatDateTime(reminderAt) };
     }
-    return {
-      value,
-      description: t(`itemDetail.reminder.${overdueFollowUpsEnabled ? 'followUp' : 'passed'}`),
-    };
+    const startDate = getFirstPendingFollowUpDate(settings, now);
+    const [followUpAt] = listFollowUpTimes(item.dueOn, startDate, settings);
+    return settings.overdueFollowUpsEnabled && followUpAt !== undefined
+      ? { value: formatDateTime(followUpAt), description: t('itemDetail.reminder.followUp') }
+      : { value: formatDateTime(reminderAt), description: t('itemDetail.reminder.passed') };
   }
 
   return (

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MAX_QUANTITY } from '@/domain/item';
-import { defineStyles, useStyles } from '@/shared/theme/useStyles';
-import { FieldError } from '@/shared/ui/FieldError';
 import { GroupedRow } from '@/shared/ui/GroupedRow';
 import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -15,6 +12,7 @@ import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 import type { ItemForm } from '../../hooks/useItemForm';
 import { useReminderPicker } from '../../hooks/useReminderPicker';
 import { QuantityStepper } from '../QuantityStepper';
+import { RowError } from '../RowError';
 
 import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
 
@@ -92,17 +90,3 @@ export function DetailRows({
     </RowGroup>
   );
 }
-
-function RowError({ message }: { message: string | undefined }): ReactNode {
-  const styles = useStyles(createStyles);
-
-  return message === undefined ? null : (
-    <View style={styles.error}>
-      <FieldError message={message} />
-    </View>
-  );
-}
-
-const createStyles = defineStyles(({ spacing }) => ({
-  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-}));

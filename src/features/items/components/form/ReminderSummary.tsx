@@ -6,7 +6,7 @@ import {
   chooseReminder,
   getReminderStatus,
   resolveReminderAt,
-  suggestSameDayReminderAt,
+  suggestPendingReminder,
 } from '@/domain/draftReminder';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { Icon } from '@/shared/ui/Icon';
@@ -46,10 +46,10 @@ export function ReminderSummary({
     dateTime: reminderAt === null ? '' : formatDateTime(new Date(reminderAt)),
   });
   const { icon, color } = STATUS_STYLES[status];
-  const suggestedAt =
-    status === 'passed' && !isBlocked ? suggestSameDayReminderAt(draft.dueOn, context.now) : null;
+  const suggestion =
+    status === 'passed' && !isBlocked ? suggestPendingReminder(draft, context) : null;
 
-  if (suggestedAt === null) {
+  if (suggestion === null) {
     return (
       <View style={styles.summary}>
         <Icon name={icon} size="sm" color={color} />
@@ -60,14 +60,17 @@ export function ReminderSummary({
     );
   }
 
-  const suggestion = t('itemForm.remindLaterToday', {
-    time: formatTime({ hour: suggestedAt.getHours(), minute: suggestedAt.getMinutes() }),
-  });
+  const suggestionLabel =
+    suggestion === 'day0'
+      ? t('itemForm.remindOnDueDate')
+      : t('itemForm.remindLaterToday', {
+          time: formatTime({ hour: suggestion.getHours(), minute: suggestion.getMinutes() }),
+        });
   return (
     <Touchable
-      aria-label={suggestion}
+      aria-label={suggestionLabel}
       accessibilityHint={message}
-      onPress={() => updateDraft((current) => chooseReminder(current, suggestedAt))}
+      onPress={() => updateDraft((current) => chooseReminder(current, suggestion))}
       style={styles.summary}
     >
       <Icon name={icon} size="sm" color={color} />
@@ -76,7 +79,7 @@ export function ReminderSummary({
           {message}
         </Text>
         <Text variant="controlStrong" color="accent">
-          {suggestion}
+          {suggestionLabel}
         </Text>
       </View>
     </Touchable>

@@ -167,6 +167,19 @@ describe('5 chairs of which 1 and then 2 came back', () => {
     });
   });
 
+  test('the last 2 are refused on a date before the previous return', async () => {
+    const { user } = await renderItemDetail(item);
+    await pressButton(user, 'Part return');
+    await enterText('Quantity', '2');
+    await pickDate(user, 'Returned on', '2027-01-04');
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "The last return can't be before an earlier part return.",
+    );
+  });
+
   test.each([
     ['Remove', '4 of 5 still out'],
     ['Cancel', '2 of 5 still out'],

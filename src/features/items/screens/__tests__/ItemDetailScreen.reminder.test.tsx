@@ -56,6 +56,15 @@ describe('Extend on 3 May, for an item that was due on 1 May', () => {
 
     expect(listFireTimes(services)).toEqual([new Date(2027, 4, 9, 9, 0)]);
   });
+
+  test('Undo restores the due date', async () => {
+    const { user } = await renderExtendSheet();
+    await pressButton(user, '1 week');
+
+    await pressButton(user, 'Undo');
+
+    expect(screen.getByText('Sat, May 1 · 2 days ago')).toBeOnTheScreen();
+  });
 });
 
 test('Extend replaces a fired custom reminder with one on the new due date', async () => {
@@ -179,6 +188,14 @@ describe('the offer of overdue follow-ups', () => {
       new Date(2027, 0, 27, 9, 0),
       new Date(2027, 1, 3, 9, 0),
     ]);
+  });
+
+  test('changes the reminder summary to the next follow-up when it is accepted', async () => {
+    const { user } = await renderItemDetail(overdueItem);
+
+    await pressButton(user, 'Turn on');
+
+    expect(screen.getByText('Jan 13, 9:00 AM')).toBeOnTheScreen();
   });
 
   test('is removed when it is accepted', async () => {

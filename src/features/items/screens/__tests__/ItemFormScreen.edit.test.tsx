@@ -44,6 +44,21 @@ describe('an item with a reminder at 18:00 today, set under an earlier time of d
   });
 });
 
+test('a preset that has passed for the new due date is replaced in one tap', async () => {
+  const item = buildItem({
+    dueOn: '2027-01-05',
+    reminderKind: 'day1',
+    reminderAt: '2027-01-04T08:00:00.000Z',
+  });
+  const { services, user } = await renderEditForm(item);
+  await pressRadio(user, 'Tomorrow');
+
+  await pressButton(user, 'Remind me on the day');
+  await pressButton(user, 'Save');
+
+  expect(services.scheduler.getScheduled()).toMatchObject([{ fireAt: new Date(2027, 0, 8, 9, 0) }]);
+});
+
 describe('5 chairs of which 3 came back on 3 January', () => {
   const item = buildItem({
     title: 'Chairs',
