@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { foldText } from '@/domain/text';
+import { Banner } from '@/shared/ui/Banner';
 import { Dialog } from '@/shared/ui/overlay/Dialog';
 import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
 import { TextField } from '@/shared/ui/TextField';
@@ -20,6 +22,7 @@ export function DeleteAllDataDialog({ onClose }: DeleteAllDataDialogProps): Reac
   const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
   const word = t('settings.deleteAll.confirmationWord');
   const isDeleting = status === 'deleting';
+  const failureMessage = t('settings.deleteAll.failed');
 
   async function runDeletion(): Promise<void> {
     setStatus('deleting');
@@ -28,6 +31,7 @@ export function DeleteAllDataDialog({ onClose }: DeleteAllDataDialogProps): Reac
       onClose();
     } else {
       setStatus('failed');
+      AccessibilityInfo.announceForAccessibility(failureMessage);
     }
   }
 
@@ -51,9 +55,9 @@ export function DeleteAllDataDialog({ onClose }: DeleteAllDataDialogProps): Reac
         autoCorrect={false}
         label={t('settings.deleteAll.confirmationLabel', { word })}
         value={confirmationText}
-        error={status === 'failed' ? t('settings.deleteAll.failed') : undefined}
         onChangeText={setConfirmationText}
       />
+      {status === 'failed' && <Banner tone="danger" message={failureMessage} />}
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildItem } from '@test/builders';
 import { enterText, pressButton, pressTab } from '@test/interactions';
@@ -76,6 +77,16 @@ test('a failed deletion is reported', async () => {
   await pressButton(user, 'Delete');
 
   expect(screen.getByText("Some of your data couldn't be deleted. Try again.")).toBeOnTheScreen();
+});
+
+test('a failed deletion is announced to screen readers', async () => {
+  const { services, user } = await renderConfirmation();
+  services.keyValueStore.failNext('removeItem');
+  const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressButton(user, 'Delete');
+
+  expect(announceMessage).toHaveBeenCalledWith("Some of your data couldn't be deleted. Try again.");
 });
 
 test('Try again completes a failed deletion', async () => {
