@@ -52,10 +52,6 @@ export async function advanceClockTo(services: FakeServices, now: Date): Promise
   await runAndFlush(() => services.clock.setNow(now));
 }
 
-export async function advanceClockBy(services: FakeServices, durationMs: number): Promise<void> {
-  await runAndFlush(() => services.clock.advanceBy(durationMs));
-}
-
 export async function tapNotification(services: FakeServices, itemId: string): Promise<void> {
   await runAndFlush(() => services.scheduler.tapNotification(itemId));
 }
