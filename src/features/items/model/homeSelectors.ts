@@ -30,3 +30,7 @@ export const selectIsSearchOpen = (state: RootState): boolean =>
 export const selectHasReminders = createSelector([selectItems], (items) =>
   items.some(isRemindable),
 );
+
+export const selectAreAllItemsReturned = createSelector([selectItems], (items) =>
+  items.every((item) => item.status === 'returned'),
+);

@@ -41,6 +41,11 @@ export function NotificationRows(): ReactNode {
         aria-label={badge ? `${label}, ${badge.label}` : label}
         valueElement={badge && <Badge {...badge} />}
         accessory={null}
+        description={
+          status === 'undetermined'
+            ? t('settings.notifications.undeterminedDescription')
+            : undefined
+        }
         onPress={changePermission}
       />
       {exactAlarmStatus === 'denied' && (

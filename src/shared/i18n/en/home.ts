@@ -14,6 +14,7 @@ export const home = {
   noMatches: {
     title: 'Nothing here.',
     filterMessage: 'No record matches these filters.',
+    allReturnedMessage: 'Everything has been returned.',
     searchMessage: 'No title, person, note or amount matches your search.',
     hiddenMatches_one: '{{count}} record matches under other filters.',
     hiddenMatches_other: '{{count}} records match under other filters.',

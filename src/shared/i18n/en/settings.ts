@@ -10,6 +10,7 @@ export const settings = {
   notifications: {
     label: 'Notifications',
     status: { undetermined: 'Not asked yet', granted: 'Allowed', denied: 'Blocked' },
+    undeterminedDescription: 'Tap to allow reminders',
     inexactAlarms: 'Reminders can arrive late',
     inexactAlarmsDescription: 'Allow “Alarms & reminders” to get them on the minute.',
     sendTest: 'Send a test reminder',

@@ -5,13 +5,18 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { homeFilterChanged } from '@/store/homeFilterSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { selectSearchMatches, selectSearchText } from '../../model/homeSelectors';
+import {
+  selectAreAllItemsReturned,
+  selectSearchMatches,
+  selectSearchText,
+} from '../../model/homeSelectors';
 
 export function NoMatchesState(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasSearchText = useAppSelector((state) => selectSearchText(state).trim() !== '');
   const count = useAppSelector((state) => selectSearchMatches(state).length);
+  const areAllItemsReturned = useAppSelector(selectAreAllItemsReturned);
   const title = t('home.noMatches.title');
 
   function clearFilters(): void {
@@ -23,7 +28,9 @@ export function NoMatchesState(): ReactNode {
       <EmptyState
         icon="file-tray-outline"
         title={title}
-        message={t('home.noMatches.filterMessage')}
+        message={t(
+          `home.noMatches.${areAllItemsReturned ? 'allReturnedMessage' : 'filterMessage'}`,
+        )}
         action={{ label: t('home.noMatches.showAll'), variant: 'outline', onPress: clearFilters }}
       />
     );

@@ -88,6 +88,17 @@ describe('filters', () => {
     expect(screen.getByRole('heading', { name: 'Nothing here.' })).toBeVisible();
   });
 
+  test.each([
+    ['No record matches these filters.', buildItem()],
+    ['Everything has been returned.', returnedTent],
+  ])('an empty list gives the reason "%s"', async (expectedMessage, lentItem) => {
+    const { user } = await renderHome([lentItem]);
+
+    await pressRadio(user, 'Borrowed');
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
   test('"Show all records" clears both filters', async () => {
     const { user } = await renderHome([returnedTent]);
     await pressRadio(user, 'Borrowed');
