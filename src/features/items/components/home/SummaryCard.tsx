@@ -13,6 +13,10 @@ export const SummaryCard = memo(function SummaryCard(): ReactNode {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const totals = useAppSelector(selectTotals);
+  // Both tiles use the same layout, so that their lines align.
+  const hasMultipleCurrencies = DIRECTIONS.some(
+    (direction) => totals[direction].amounts.length > 1,
+  );
 
   return (
     <View style={styles.card}>
@@ -21,6 +25,7 @@ export const SummaryCard = memo(function SummaryCard(): ReactNode {
           key={direction}
           direction={direction}
           totals={totals[direction]}
+          areAmountsBelow={hasMultipleCurrencies}
           onPress={() => dispatch(homeFilterChanged({ direction, status: 'outstanding' }))}
         />
       ))}

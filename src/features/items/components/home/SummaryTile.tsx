@@ -19,10 +19,17 @@ const CHARACTER_WIDTH_EM = 0.58;
 interface SummaryTileProps {
   direction: Direction;
   totals: DirectionTotals;
+  /** Puts the additional amounts below the main value instead of beside it. */
+  areAmountsBelow: boolean;
   onPress: () => void;
 }
 
-export function SummaryTile({ direction, totals, onPress }: SummaryTileProps): ReactNode {
+export function SummaryTile({
+  direction,
+  totals,
+  areAmountsBelow,
+  onPress,
+}: SummaryTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
@@ -60,7 +67,11 @@ export function SummaryTile({ direction, totals, onPress }: SummaryTileProps): R
         </Text>
       </View>
       <View style={styles.values}>
-        <Text variant="heading" color="onSummary" style={styles.value}>
+        <Text
+          variant="heading"
+          color="onSummary"
+          style={areAmountsBelow ? styles.fullWidthValue : styles.value}
+        >
           {mainValue}
         </Text>
         {additionalValues.map((value) => (
@@ -90,4 +101,5 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   value: { flexShrink: 1 },
+  fullWidthValue: { width: '100%' },
 }));
