@@ -51,10 +51,8 @@ export function ItemRowContent({
   const badge = getStatusBadge(item, today);
   const dueDateText = item.dueOn === null ? t('common.noDueDate') : formatDate(item.dueOn);
   // Below the "Returned" badge, a date without a prefix would read as the return date.
-  const dateText =
-    item.status === 'returned' && item.dueOn !== null
-      ? t('item.wasDue', { date: dueDateText })
-      : dueDateText;
+  const hasDatePrefix = item.status === 'returned' && item.dueOn !== null;
+  const dateText = hasDatePrefix ? t('item.dueDate', { date: dueDateText }) : dueDateText;
   const accessibleName = [
     `${title} ${titleSuffix}`,
     `${directionText} ${personName}`,
@@ -65,6 +63,8 @@ export function ItemRowContent({
     .map((part) => part.trim())
     .join(', ');
   const lineStartStyle = isCompactScreen ? styles.compactLineStart : styles.lineStart;
+  // A prefixed date is long, so it moves to its own line rather than break the name.
+  const directionWidthStyle = hasDatePrefix ? styles.compactLineStart : lineStartStyle;
 
   return (
     <ListRow
@@ -88,7 +88,7 @@ export function ItemRowContent({
           {badge && <Badge {...badge} />}
         </View>
         <View style={styles.line}>
-          <View style={[lineStartStyle, styles.direction]}>
+          <View style={[directionWidthStyle, styles.direction]}>
             <Icon name={icon} size="xs" color={color} />
             <Text variant="caption" color="textMuted" style={styles.person}>
               <Text variant="labelStrong" color={color}>

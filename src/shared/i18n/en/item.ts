@@ -9,7 +9,7 @@ export const item = {
     upcoming_one: 'Tomorrow',
     upcoming_other: 'In {{count}} days',
   },
-  wasDue: 'Was due {{date}}',
+  dueDate: 'Due {{date}}',
   markReturned: 'Mark returned',
   markedReturned: '{{title}} marked returned',
   reopen: 'Reopen',

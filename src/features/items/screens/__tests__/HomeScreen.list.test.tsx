@@ -27,7 +27,7 @@ describe('a row', () => {
       buildMoneyItem({ direction: 'borrowed', note: 'Taxi' }),
     ],
     [
-      'Drill, Lent to Maria Lopez, Returned, Was due Jan 5',
+      'Drill, Lent to Maria Lopez, Returned, Due Jan 5',
       buildItem({ dueOn: '2027-01-05', status: 'returned', returnedOn: '2027-01-06' }),
     ],
   ])('reads "%s"', async (expectedName, item) => {
