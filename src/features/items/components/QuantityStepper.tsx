@@ -62,7 +62,6 @@ const createStyles = defineStyles(({ borderWidths, colors, radii, spacing }) => 
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    marginVertical: spacing.xs,
     borderRadius: radii.input,
     borderWidth: borderWidths.thin,
     borderColor: colors.outline,
