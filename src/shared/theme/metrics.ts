@@ -21,7 +21,6 @@ export const SIZES = {
   swipeAction: 120,
   actionTile: 64,
   summaryTile: 130,
-  directionTile: 140,
   directionButton: 150,
   shutterButton: 72,
   thumbnail: 48,
@@ -34,6 +33,7 @@ export const SIZES = {
   tabIndicator: 5,
   switchTrack: 40,
   switchThumb: 22,
+  messageMaxWidth: 300,
   dialogMaxWidth: 344,
   sheetMaxWidth: 560,
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/shared/theme/colors';
+import { useBreakpoints } from '@/shared/theme/useBreakpoints';
 import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import type { LabeledAction } from './Button';
@@ -15,7 +16,7 @@ interface ActionMessageProps {
   actionColor: ColorName;
 }
 
-/** The content of a banner or snackbar. An action that needs over half the width wraps below. */
+/** The content of a banner or snackbar. The action wraps below when the width is short. */
 export function ActionMessage({
   message,
   messageColor,
@@ -23,10 +24,15 @@ export function ActionMessage({
   actionColor,
 }: ActionMessageProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useBreakpoints();
 
   return (
     <View style={styles.container}>
-      <Text variant="control" color={messageColor} style={styles.message}>
+      <Text
+        variant="control"
+        color={messageColor}
+        style={[styles.message, isLargeText && styles.fullWidth]}
+      >
         {message}
       </Text>
       {action && (
@@ -50,6 +56,7 @@ const createStyles = defineStyles(({ sizes, spacing }) => ({
     columnGap: spacing.md,
   },
   message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.md },
+  fullWidth: { flexBasis: '100%' },
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

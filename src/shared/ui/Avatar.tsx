@@ -9,6 +9,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { Text } from './Text';
 
 const TEXT_VARIANTS = { small: 'badge', regular: 'rowTitle', large: 'headline' } as const;
+const HASH_MULTIPLIER = 31;
 
 interface AvatarProps {
   /** Also selects the tint, so a contact keeps its tint once it is saved. */
@@ -36,8 +37,11 @@ export function Avatar({ name, size = 'regular' }: AvatarProps): ReactNode {
 }
 
 function getTintName(name: string): TintName {
-  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TINT_NAMES[checksum % TINT_NAMES.length] ?? TINT_NAMES[0];
+  const nameHash = Array.from(name).reduce(
+    (hash, character) => (hash * HASH_MULTIPLIER + character.charCodeAt(0)) >>> 0,
+    0,
+  );
+  return TINT_NAMES[nameHash % TINT_NAMES.length] ?? TINT_NAMES[0];
 }
 
 const createStyles = defineStyles(({ radii, sizes }) => ({

@@ -74,6 +74,6 @@ const createStyles = defineStyles(({ borderWidths, colors, radii, shadows, sizes
   },
   startTile: { start: -spacing.xxl, transform: [{ translateY: spacing.md }, { rotate: '-12deg' }] },
   endTile: { end: -spacing.xxl, transform: [{ translateY: spacing.md }, { rotate: '12deg' }] },
-  message: { maxWidth: '100%' },
+  message: { maxWidth: sizes.messageMaxWidth },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xxl, borderRadius: radii.pill },
 }));

@@ -4,6 +4,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 
 import { getDebtor, type Balance } from '@/domain/balance';
 import type { Person } from '@/domain/person';
+import { getShortName } from '@/domain/personShortName';
 import { Text } from '@/shared/ui/Text';
 import { useFormatters } from '@/store/hooks';
 
@@ -20,7 +21,7 @@ export function BalanceText({ person, balance, style }: BalanceTextProps): React
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const debtor = getDebtor(balance);
-  const name = person.displayName;
+  const name = getShortName(person, [person]);
 
   if (debtor === 'none') {
     return <Text style={style}>{t('people.balance.even', { currency: balance.currency })}</Text>;

@@ -58,7 +58,7 @@ export function DirectionTile({ direction, totals }: DirectionTileProps): ReactN
   );
 }
 
-const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
+const createStyles = defineStyles(({ radii, spacing }) => ({
   // The width follows the content, so the tiles stack before an amount has to break.
   tile: {
     flexGrow: 1,
@@ -67,6 +67,6 @@ const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
     padding: spacing.md,
     borderRadius: radii.button,
   },
-  equalWidth: { minWidth: sizes.directionTile },
+  equalWidth: { minWidth: '48%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -65,8 +65,8 @@ describe('the summary', () => {
   });
 
   test.each([
-    ['Maria Lopez owes you $18.00', [lent30, borrowed12]],
-    ['You owe Maria Lopez $12.00', [borrowed12]],
+    ['Maria owes you $18.00', [lent30, borrowed12]],
+    ['You owe Maria $12.00', [borrowed12]],
     ["You're even in USD", [lent30, { ...borrowed12, amountMinor: 3000 }]],
   ])('states the net as "%s"', async (expectedText, items) => {
     await renderWithItems(items);
