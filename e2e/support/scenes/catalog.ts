@@ -15,3 +15,11 @@ export const SCENES: Scene[] = [
   ...SETTINGS_SCENES,
   ...FAILURE_SCENES,
 ];
+
+export function getScene(name: string): Scene {
+  const scene = SCENES.find((candidate) => candidate.name === name);
+  if (scene === undefined) {
+    throw new Error(`SCENES has no scene with name "${name}"`);
+  }
+  return scene;
+}

@@ -32,7 +32,7 @@ export const FORM_SCENES: Scene[] = [
       openForm,
       clickControl('radio', 'Money'),
       clickButton('Currency'),
-      waitForRole('radio', /USD|US Dollar/),
+      waitForRole('radio', 'Euro'),
     ],
   },
   {
