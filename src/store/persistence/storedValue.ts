@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { FORMAT_VERSION } from '@/domain/dataset';
@@ -63,8 +64,7 @@ export function createStoredValue<Data>(
         return;
       }
       knownData = null;
-      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
-      await store.setItem(key, text).catch((cause: unknown) => {
+      await store.setItem(key, serializeEnvelope(data)).catch((cause: unknown) => {
         throw new StorageWriteError(`setItem failed for key "${key}"`, { cause });
       });
       knownData = data;
@@ -76,4 +76,14 @@ export function createStoredValue<Data>(
       hasReadFailed = false;
     },
   };
+}
+
+// Records are immutable, so a write serializes only those that changed since the previous one.
+const serializeRecord = weakMapMemoize((record: unknown) => JSON.stringify(record));
+
+function serializeEnvelope(data: unknown): string {
+  const dataJson = Array.isArray(data)
+    ? `[${data.map((record) => serializeRecord(record)).join(',')}]`
+    : serializeRecord(data);
+  return `{"formatVersion":${FORMAT_VERSION},"data":${dataJson}}`;
 }
