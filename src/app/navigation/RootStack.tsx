@@ -15,23 +15,26 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** No screen may use a modal `presentation`: iOS would draw it above sheets and dialogs. */
+/**
+ * No screen may use a modal `presentation`: iOS would draw it above sheets and dialogs.
+ * With Metro's inline requires, `getComponent` defers a screen's modules until it opens.
+ */
 export const RootStack = memo(function RootStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-      <Stack.Screen name="Camera" component={CameraScreen} />
-      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+      <Stack.Screen name="Camera" getComponent={() => CameraScreen} />
+      <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
       <Stack.Screen
         name="PhotoViewer"
-        component={PhotoViewerScreen}
+        getComponent={() => PhotoViewerScreen}
         options={{ animation: 'fade', gestureEnabled: false }}
       />
-      <Stack.Screen name="PersonPicker" component={PersonPickerScreen} />
-      <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
-      <Stack.Screen name="LinkContact" component={LinkContactScreen} />
-      <Stack.Screen name="MergePerson" component={MergePersonScreen} />
+      <Stack.Screen name="PersonPicker" getComponent={() => PersonPickerScreen} />
+      <Stack.Screen name="PersonDetail" getComponent={() => PersonDetailScreen} />
+      <Stack.Screen name="LinkContact" getComponent={() => LinkContactScreen} />
+      <Stack.Screen name="MergePerson" getComponent={() => MergePersonScreen} />
     </Stack.Navigator>
   );
 });
