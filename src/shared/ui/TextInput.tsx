@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   Platform,
   TextInput as NativeTextInput,
@@ -15,11 +15,31 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A borderless input whose text, cursor and keyboard follow the theme. */
-export function TextInput({ variant = 'body', style, ...inputProps }: TextInputProps): ReactNode {
+export function TextInput({
+  variant = 'body',
+  value,
+  onChangeText,
+  style,
+  ...inputProps
+}: TextInputProps): ReactNode {
   const { colors, colorScheme, typography } = useTheme();
   const styles = useStyles(createStyles);
   // lineHeight is omitted, because it shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography[variant];
+
+  // Inside an `Overlay`, `value` arrives one commit after the keystroke. React Native would revert
+  // the native text in between, which moves the cursor and ends an IME composition.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    onChangeText?.(newText);
+  }
 
   return (
     <NativeTextInput
@@ -31,6 +51,8 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
       placeholderTextColor={colors.textMuted}
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
       {...inputProps}
+      value={text}
+      onChangeText={handleChangeText}
       style={[
         styles.input,
         inputProps.multiline && styles.multiline,
