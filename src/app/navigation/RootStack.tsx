@@ -32,7 +32,12 @@ export const RootStack = memo(function RootStack(): ReactNode {
         options={{ animation: 'fade', gestureEnabled: false }}
       />
       <Stack.Screen name="PersonPicker" getComponent={() => PersonPickerScreen} />
-      <Stack.Screen name="PersonDetail" getComponent={() => PersonDetailScreen} />
+      <Stack.Screen
+        name="PersonDetail"
+        getComponent={() => PersonDetailScreen}
+        // From iOS 26, a swipe anywhere goes back, which would take over a row's swipe to return.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="LinkContact" getComponent={() => LinkContactScreen} />
       <Stack.Screen name="MergePerson" getComponent={() => MergePersonScreen} />
     </Stack.Navigator>
