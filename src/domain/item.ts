@@ -96,6 +96,11 @@ export function getDisplayQuantity(item: Item): number {
   return item.status === 'returned' ? getOriginalQuantity(item) : getOutstandingQuantity(item);
 }
 
+/** Returns each `photoUri` once. */
+export function listPhotoUris(items: readonly Item[]): string[] {
+  return [...new Set(items.map((item) => item.photoUri))].filter((photoUri) => photoUri !== null);
+}
+
 /** Orders by `dueOn` ascending with null last, then by `createdAt` descending, then by `id`. */
 export function compareItemsByDueDate(first: Item, second: Item): number {
   if (first.dueOn !== second.dueOn) {

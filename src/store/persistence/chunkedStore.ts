@@ -65,6 +65,7 @@ export function createChunkedStore(store: KeyValueStore): KeyValueStore {
       const oldChunkKeys = await listChunkKeys(key);
       if (value.length > MAX_CHUNK_LENGTH) {
         const chunkKeys = await writeChunks(findUnusedKeyPrefix(key, oldChunkKeys), value);
+        // If this fails, both generations must stay: iOS can still persist the manifest later.
         await store.setItem(key, JSON.stringify({ chunkKeys }));
       } else {
         await store.setItem(key, value);

@@ -1,4 +1,4 @@
-import type { Item } from '@/domain/item';
+import { listPhotoUris, type Item } from '@/domain/item';
 import type { PhotoStore } from '@/services/photoStore';
 
 /** Deletes the photo files that no stored item refers to. */
@@ -43,10 +43,6 @@ export function createPhotoCleanup(photoStore: PhotoStore): PhotoCleanup {
       }
     },
   };
-}
-
-function listPhotoUris(items: Item[]): string[] {
-  return items.map((item) => item.photoUri).filter((photoUri) => photoUri !== null);
 }
 
 function filterUnreferenced(photoUris: string[], items: Item[]): string[] {

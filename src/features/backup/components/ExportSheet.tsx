@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listPhotoUris } from '@/domain/item';
 import { Button } from '@/shared/ui/Button';
 import { Sheet } from '@/shared/ui/overlay/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/selectors';
 
-import { listPhotoUris } from '../model/backupFormat';
 import type { ExportDestination, ExportFormat } from '../model/exportThunks';
 
 import { FileSummary, FORMAT_ICONS } from './FileSummary';

@@ -46,7 +46,7 @@ export function RestoreSheet({ stage, fileName, summary, onClose }: RestoreSheet
         title={t('backup.restore.createdAt', {
           dateTime: formatDateTime(new Date(backupCreatedAt)),
         })}
-        caption={fileName}
+        caption={fileName || t('backup.zip.fileType')}
       />
       <RestoreCounts summary={summary} />
       {stage === 'unsaved' ? (

@@ -1,5 +1,3 @@
-import type { Item } from '@/domain/item';
-
 /** Distinguishes a Backby backup from another app's file that is also named `backup.json`. */
 export const BACKUP_APP_ID = 'backby';
 export const JSON_ENTRY_NAME = 'backup.json';
@@ -7,8 +5,3 @@ export const JSON_ENTRY_NAME = 'backup.json';
 export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_JSON_BYTE_LENGTH = 100 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTE_LENGTH = 10 * BYTES_PER_MEGABYTE;
-
-/** Returns each `photoUri` once. It is also the name of the photo's entry, beside `backup.json`. */
-export function listPhotoUris(items: readonly Item[]): string[] {
-  return [...new Set(items.flatMap((item) => item.photoUri ?? []))];
-}

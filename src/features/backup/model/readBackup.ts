@@ -1,11 +1,7 @@
+import { listPhotoUris } from '@/domain/item';
 import type { ReadableFile } from '@/services/documentStore';
 
-import {
-  JSON_ENTRY_NAME,
-  listPhotoUris,
-  MAX_JSON_BYTE_LENGTH,
-  MAX_PHOTO_BYTE_LENGTH,
-} from './backupFormat';
+import { JSON_ENTRY_NAME, MAX_JSON_BYTE_LENGTH, MAX_PHOTO_BYTE_LENGTH } from './backupFormat';
 import { type BackupRecords, parseBackupJson } from './parseBackupJson';
 import { forEachWithProgress, type ReportProgress, scaleProgress } from './progress';
 import { RestoreError } from './restoreError';

@@ -1,10 +1,11 @@
 import { strToU8 } from 'fflate';
 
 import { type Dataset, FORMAT_VERSION } from '@/domain/dataset';
+import { listPhotoUris } from '@/domain/item';
 import type { WritableFile } from '@/services/documentStore';
 import type { PhotoStore } from '@/services/photoStore';
 
-import { BACKUP_APP_ID, JSON_ENTRY_NAME, listPhotoUris } from './backupFormat';
+import { BACKUP_APP_ID, JSON_ENTRY_NAME } from './backupFormat';
 import { forEachBatch, forEachWithProgress, type ReportProgress, scaleProgress } from './progress';
 import { createZipWriter, type ZipEntryWriter } from './zip/createZipWriter';
 

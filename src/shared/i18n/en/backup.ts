@@ -34,9 +34,9 @@ export const backup = {
   incompleteBackup: {
     title: 'Backup made',
     message_one:
-      'It has every record, but {{count, number}} photo is no longer on this phone and was left out.',
+      "It has every record, but {{count, number}} photo couldn't be read and was left out.",
     message_other:
-      'It has every record, but {{count, number}} photos are no longer on this phone and were left out.',
+      "It has every record, but {{count, number}} photos couldn't be read and were left out.",
   },
   restore: {
     action: 'Restore',
