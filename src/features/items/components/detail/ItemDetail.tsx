@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/item';
-import { reopenItem } from '@/domain/itemStatus';
 import { useRootNavigation } from '@/shared/navigation/routes';
 import { Button } from '@/shared/ui/Button';
 import { Footer } from '@/shared/ui/Footer';
 import { ScreenScrollView } from '@/shared/ui/ScreenScrollView';
-import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
-import { useAppDispatch, useFormatters } from '@/store/hooks';
-import { reopenItems } from '@/store/itemThunks';
 
 import { useItemActions } from '../../hooks/useItemActions';
 
@@ -21,6 +16,7 @@ import { ItemSummaryCard } from './ItemSummaryCard';
 import { PersonLink } from './PersonLink';
 import { ReminderBanner } from './ReminderBanner';
 import { ReturnHistory } from './ReturnHistory';
+import { StatusButton } from './StatusButton';
 
 interface ItemDetailProps {
   item: Item;
@@ -28,18 +24,8 @@ interface ItemDetailProps {
 
 export function ItemDetail({ item }: ItemDetailProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
-  const { returnItem, deleteItem } = useItemActions(item);
-  const { formatItemTitle } = useFormatters();
-  const showSnackbar = useSnackbar();
-
-  // The notice also replaces a "marked returned" snackbar that is still visible.
-  function reopenWithNotice(): void {
-    dispatch(reopenItems([item.id]));
-    const title = formatItemTitle(reopenItem(item));
-    showSnackbar({ message: t('itemDetail.reopened', { title }) });
-  }
+  const { deleteItem } = useItemActions(item);
 
   async function deleteAndGoBack(): Promise<void> {
     if (await deleteItem()) {
@@ -65,27 +51,8 @@ export function ItemDetail({ item }: ItemDetailProps): ReactNode {
         />
       </ScreenScrollView>
       <Footer>
-        {item.status === 'outstanding' ? (
-          <Button
-            icon="checkmark-outline"
-            label={t('item.markReturned')}
-            onPress={returnItem}
-            style={styles.footerButton}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            icon="arrow-undo-outline"
-            label={t('item.reopen')}
-            onPress={reopenWithNotice}
-            style={styles.footerButton}
-          />
-        )}
+        <StatusButton item={item} />
       </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footerButton: { flexGrow: 1 },
-});

@@ -3,16 +3,37 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { runAndFlush } from '@test/asyncUpdates';
 import { buildItem, buildItemWithReminder, buildMoneyItem } from '@test/builders';
 import { enterText, pressButton } from '@test/interactions';
-import { readStoredDataset, type RenderedApp } from '@test/renderApp';
+import { advanceClockTo, readStoredDataset, type RenderedApp } from '@test/renderApp';
 
 import { deleteAndConfirm, listFireTimes, renderItemDetail } from './detailFlows';
 import { pickDate, saveForm } from './formFlows';
+
+test('a double tap on Mark returned does not reopen the item', async () => {
+  const { services, user } = await renderItemDetail(buildItem());
+
+  await pressButton(user, 'Mark returned');
+  await pressButton(user, 'Reopen');
+
+  expect((await readStoredDataset(services)).items).toMatchObject([{ status: 'returned' }]);
+});
+
+test('Undo after Reopen restores the return date', async () => {
+  const item = buildItem({ status: 'returned', returnedOn: '2027-01-03' });
+  const { services, user } = await renderItemDetail(item);
+
+  await pressButton(user, 'Reopen');
+  await pressButton(user, 'Undo');
+
+  const { items } = await readStoredDataset(services);
+  expect(items).toMatchObject([{ status: 'returned', returnedOn: '2027-01-03' }]);
+});
 
 describe('after Mark returned on an item with a custom reminder', () => {
   async function renderReturnedItem(): Promise<RenderedApp> {
     const item = buildItemWithReminder('2027-01-10T18:30', { reminderKind: 'custom' });
     const app = await renderItemDetail(item);
     await pressButton(app.user, 'Mark returned');
+    await advanceClockTo(app.services, new Date(2027, 0, 7, 12, 1));
     return app;
   }
 
