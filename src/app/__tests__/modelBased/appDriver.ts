@@ -59,7 +59,7 @@ async function runStep(
 
   switch (operation.type) {
     case 'save':
-      await saveItems(store, operation, toDay(now));
+      await saveItems(app, operation, toDay(now));
       break;
     case 'merge':
       store.dispatch(
@@ -118,7 +118,11 @@ async function runItemOperation(
   }
 }
 
-async function saveItems(store: AppStore, operation: SaveOperation, today: number): Promise<void> {
+async function saveItems(
+  { store, services }: TestStore,
+  operation: SaveOperation,
+  today: number,
+): Promise<void> {
   const { itemIds, personId, direction, daysUntilDue, reminderKind, customHour } = operation;
   const dueDay = today + (daysUntilDue ?? 0);
   const reminderChoice =
@@ -131,7 +135,8 @@ async function saveItems(store: AppStore, operation: SaveOperation, today: numbe
       pickedPerson: buildNamedPerson(personId),
       dueOn: daysUntilDue === null ? null : convertDayToDate(dueDay),
     };
-    await store.dispatch(saveDraft(draft, itemId));
+    services.idGenerator.createId = () => itemId;
+    await store.dispatch(saveDraft(draft, selectItemById(store.getState(), itemId)?.id));
   }
 }
 

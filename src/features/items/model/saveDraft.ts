@@ -9,15 +9,20 @@ import type { AppThunk } from '@/store/storeTypes';
 import { selectDraftContext, selectIsItemLimitReached } from './draftSelectors';
 import { storeDraftPhoto } from './photoFiles';
 
-type SaveResult = { status: 'saved'; item: Item } | { status: 'itemLimitReached' | 'photoFailed' };
+type SaveResult =
+  { status: 'saved'; item: Item } | { status: 'itemDeleted' | 'itemLimitReached' | 'photoFailed' };
 
-/** Stores a valid `draft` as the item with `itemId`, or as a new item when there is none. */
+/** Stores a valid `draft` as the item with `itemId`, or as a new item when that is undefined. */
 export function saveDraft(
   draft: ItemDraft,
   itemId: string | undefined,
 ): AppThunk<Promise<SaveResult>> {
   return async (dispatch, getState, { services }) => {
     const { storedItem } = selectDraftContext(getState(), itemId);
+    // A notification can open Item detail above the form, where the item can be deleted.
+    if (storedItem === undefined && itemId !== undefined) {
+      return { status: 'itemDeleted' };
+    }
     if (storedItem === undefined && selectIsItemLimitReached(getState())) {
       return { status: 'itemLimitReached' };
     }

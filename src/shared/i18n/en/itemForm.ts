@@ -47,6 +47,10 @@ export const itemForm = {
     decline: 'Keep editing',
   },
   saveFailure: {
+    itemDeleted: {
+      title: 'This record was deleted',
+      message: "It was deleted while you were editing it, so your changes can't be saved.",
+    },
     itemLimitReached: {
       title: 'Backby is full',
       message: 'Backby holds up to 20,000 records. Delete some returned ones to add more.',

@@ -6,6 +6,7 @@ import { buildDataset, buildItem, buildMoneyItem } from '@test/builders';
 import { enterText, pressButton, pressRadio } from '@test/interactions';
 import { readStoredDataset, renderApp, tapNotification, type RenderedApp } from '@test/renderApp';
 
+import { deleteAndConfirm } from './detailFlows';
 import { countPhotoFiles, pickDate, renderEditForm, saveForm } from './formFlows';
 
 test.each([
@@ -172,4 +173,12 @@ describe('Lend again', () => {
       expect(await services.photoStore.listPhotos()).toEqual([items[0]?.photoUri]);
     },
   );
+});
+
+test('Save does not restore an item that was deleted while its form was open', async () => {
+  const app = await renderEditForm(buildItem());
+  await tapNotification(app.services, 'item-1');
+  await deleteAndConfirm(app.user);
+
+  expect(await saveForm(app)).toEqual([]);
 });
