@@ -5,7 +5,6 @@ import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 
 import type { LabeledAction } from './Button';
 import { Icon } from './Icon';
-import { useSnackbarController } from './snackbar/snackbarContext';
 import { useSnackbarOffset } from './snackbar/useSnackbarOffset';
 import { Touchable } from './Touchable';
 
@@ -14,17 +13,10 @@ export const ADD_BUTTON_OFFSET = SIZES.addButton + SPACING.gutter;
 
 export function AddButton({ label, onPress }: LabeledAction): ReactNode {
   const styles = useStyles(createStyles);
-  const { hideSnackbar } = useSnackbarController();
   useSnackbarOffset(ADD_BUTTON_OFFSET);
 
-  function handlePress(): void {
-    // Above the keyboard, an earlier snackbar would cover the fields of the form that opens.
-    hideSnackbar();
-    onPress();
-  }
-
   return (
-    <Touchable aria-label={label} onPress={handlePress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="add-outline" size="xl" color="onAccent" />
     </Touchable>
   );

@@ -19,7 +19,7 @@ export function ListMessage({ message, isBusy = false, action }: ListMessageProp
   return (
     <View style={styles.container}>
       {isBusy && <ActivityIndicator aria-hidden color={colors.accent} />}
-      <Text aria-live="polite" color="textMuted" isCentered>
+      <Text accessibilityLiveRegion="polite" color="textMuted" isCentered>
         {message}
       </Text>
       {action && <Button size="small" {...action} />}

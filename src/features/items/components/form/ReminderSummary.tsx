@@ -53,7 +53,7 @@ export function ReminderSummary({
     return (
       <View style={styles.summary}>
         <Icon name={icon} size="sm" color={color} />
-        <Text aria-live="polite" variant="caption" color={color} style={styles.text}>
+        <Text accessibilityLiveRegion="polite" variant="caption" color={color} style={styles.text}>
           {message}
         </Text>
       </View>
