@@ -87,7 +87,7 @@ test('a backup reports a photo whose file is missing', async () => {
 
   await saveToDirectory(app, 'Back up');
 
-  expect(screen.getByText(/1 photo is no longer on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 photo couldn't be read/)).toBeOnTheScreen();
 });
 
 test('a full disk is reported', async () => {

@@ -33,7 +33,7 @@ describe('after Mark returned on an item with a custom reminder', () => {
     const item = buildItemWithReminder('2027-01-10T18:30', { reminderKind: 'custom' });
     const app = await renderItemDetail(item);
     await pressButton(app.user, 'Mark returned');
-    await advanceClockTo(app.services, new Date(2027, 0, 7, 12, 1));
+    await advanceClockTo(app.services, new Date(2027, 0, 7, 12, 0, 1));
     return app;
   }
 
