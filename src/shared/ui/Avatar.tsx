@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getInitials } from '@/domain/personName';
@@ -17,7 +17,7 @@ interface AvatarProps {
   size?: keyof typeof TEXT_VARIANTS;
 }
 
-export function Avatar({ name, size = 'regular' }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({ name, size = 'regular' }: AvatarProps): ReactNode {
   const { tints } = useTheme();
   const styles = useStyles(createStyles);
   const tint = tints[getTintName(name)];
@@ -34,7 +34,7 @@ export function Avatar({ name, size = 'regular' }: AvatarProps): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 function getTintName(name: string): TintName {
   const nameHash = Array.from(name).reduce(

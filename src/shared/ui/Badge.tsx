@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Tone, TONES } from '@/shared/theme/tones';
@@ -14,7 +14,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { foreground, background } = TONES[tone];
@@ -27,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
       </Text>
     </View>
   );
-}
+});
 
 const createStyles = defineStyles(({ radii, sizes, spacing }) => ({
   badge: {

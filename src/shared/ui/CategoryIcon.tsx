@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Category } from '@/domain/item';
@@ -16,7 +16,11 @@ interface CategoryIconProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function CategoryIcon({ category, size = 'regular', style }: CategoryIconProps): ReactNode {
+export const CategoryIcon = memo(function CategoryIcon({
+  category,
+  size = 'regular',
+  style,
+}: CategoryIconProps): ReactNode {
   const { tints } = useTheme();
   const styles = useStyles(createStyles);
   const { icon, tint } = CATEGORY_STYLES[category];
@@ -26,7 +30,7 @@ export function CategoryIcon({ category, size = 'regular', style }: CategoryIcon
       <Icon name={icon} size={ICON_SIZE_BY_TILE_SIZE[size]} tint={tint} />
     </View>
   );
-}
+});
 
 const createStyles = defineStyles(({ radii, sizes }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.thumbnail },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorName, TintName } from '@/shared/theme/colors';
 import type { Theme } from '@/shared/theme/theme';
@@ -17,7 +17,12 @@ interface IconProps {
   tint?: TintName;
 }
 
-export function Icon({ name, size = 'md', color = 'text', tint }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 'md',
+  color = 'text',
+  tint,
+}: IconProps): ReactNode {
   const { colors, iconSizes, tints } = useTheme();
 
   return (
@@ -28,4 +33,4 @@ export function Icon({ name, size = 'md', color = 'text', tint }: IconProps): Re
       color={tint ? tints[tint].foreground : colors[color]}
     />
   );
-}
+});

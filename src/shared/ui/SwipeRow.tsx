@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { DURATIONS, SIZES } from '@/shared/theme/metrics';
 
@@ -38,30 +39,35 @@ export function SwipeRow({
   const translation = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const maxOffset = rightSwipeAction === undefined ? 0 : SIZES.swipeAction;
 
-  function triggerAction(releaseOffset: number): void {
+  const triggerAction = useLatestCallback((releaseOffset: number) => {
     if (Math.abs(releaseOffset) >= TRIGGER_DISTANCE) {
       (releaseOffset > 0 ? rightSwipeAction : leftSwipeAction)?.onTrigger();
     }
-  }
+  });
 
-  const panGesture = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
-    .onUpdate((event) => offset.set(clamp(event.translationX, -SIZES.swipeAction, maxOffset)))
-    .onEnd((_event, wasReleased) => {
-      if (wasReleased) {
-        scheduleOnRN(triggerAction, offset.get());
-      }
-      offset.set(
-        withTiming(0, RELEASE_TIMING, (isFinished) => {
-          // A new swipe interrupts the animation, and still needs the action panels.
-          if (isFinished) {
-            scheduleOnRN(setIsSwiping, false);
+  // A new gesture would be copied to the UI thread each time the list recycles the row.
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setIsSwiping, true))
+        .onUpdate((event) => offset.set(clamp(event.translationX, -SIZES.swipeAction, maxOffset)))
+        .onEnd((_event, wasReleased) => {
+          if (wasReleased) {
+            scheduleOnRN(triggerAction, offset.get());
           }
+          offset.set(
+            withTiming(0, RELEASE_TIMING, (isFinished) => {
+              // A new swipe interrupts the animation, and still needs the action panels.
+              if (isFinished) {
+                scheduleOnRN(setIsSwiping, false);
+              }
+            }),
+          );
         }),
-      );
-    });
+    [maxOffset, offset, triggerAction],
+  );
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import type { ColorName } from '@/shared/theme/colors';
 import { MAX_FONT_SIZE_MULTIPLIERS, type TextVariant } from '@/shared/theme/typography';
+import { defineStyles, useStyles } from '@/shared/theme/useStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +22,8 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors, typography } = useTheme();
+  const { typography } = useTheme();
+  const colorStyles = useStyles(createColorStyles);
 
   return (
     <NativeText
@@ -29,7 +31,7 @@ export function Text({
       {...textProps}
       style={[
         typography[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -37,6 +39,10 @@ export function Text({
     />
   );
 }
+
+const createColorStyles = defineStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { useRootNavigation } from '@/shared/navigation/routes';
 import { AddButton } from '@/shared/ui/AddButton';
@@ -9,6 +10,7 @@ import { Screen } from '@/shared/ui/Screen';
 import { homeFilterChanged, selectHomeFilter } from '@/store/homeFilterSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/selectors';
+import type { RootState } from '@/store/storeTypes';
 
 import { HomeHeader } from '../components/home/HomeHeader';
 import { HomeList } from '../components/home/HomeList';
@@ -21,9 +23,11 @@ export function HomeScreen(): ReactNode {
   const navigation = useRootNavigation();
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   const isSearchOpen = useAppSelector(selectIsSearchOpen);
-  const direction = useAppSelector((state) => selectHomeFilter(state).direction);
+  const store = useStore<RootState>();
 
   function openForm(): void {
+    // Read on press, so that a filter tap renders only the list.
+    const { direction } = selectHomeFilter(store.getState());
     navigation.navigate('ItemForm', direction === 'all' ? {} : { direction });
   }
 
