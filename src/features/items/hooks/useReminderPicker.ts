@@ -14,8 +14,10 @@ import { selectSettings } from '@/store/selectors';
 
 import type { UpdateDraft } from './useItemForm';
 
+export type DraftReminder = Pick<ItemDraft, 'dueOn' | 'reminderKind' | 'customReminderAt'>;
+
 interface ReminderPicker {
-  pickReminder: (draft: ItemDraft) => Promise<void>;
+  pickReminder: (reminder: DraftReminder) => Promise<void>;
   pickCustomReminder: (dueOn: CalendarDate, currentReminderAt: string | null) => Promise<void>;
 }
 
@@ -52,7 +54,11 @@ export function useReminderPicker(updateDraft: UpdateDraft): ReminderPicker {
     }
   }
 
-  async function pickReminder({ dueOn, reminderKind, customReminderAt }: ItemDraft): Promise<void> {
+  async function pickReminder({
+    dueOn,
+    reminderKind,
+    customReminderAt,
+  }: DraftReminder): Promise<void> {
     if (dueOn === null) {
       return;
     }

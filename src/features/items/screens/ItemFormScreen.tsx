@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,6 +39,8 @@ export function ItemFormScreen({
   const isItemLimitReached = useAppSelector(selectIsItemLimitReached);
   const [footerHeight, setFooterHeight] = useState(0);
   const { hideSnackbar } = useSnackbarController();
+  // The fields below the keyboard render after the first frame, while the screen slides in.
+  const isFullyRendered = useDeferredValue(true, false);
   const { draft, errors, updateDraft } = form;
 
   // With the keyboard open, the previous screen's snackbar would cover the due date chips.
@@ -49,7 +51,7 @@ export function ItemFormScreen({
   return (
     <Screen>
       <Header onClose={() => navigation.goBack()}>
-        <DirectionField form={form} />
+        <DirectionField selectedDirection={draft.direction} updateDraft={updateDraft} />
       </Header>
       <ScreenScrollView
         ref={scrollViewRef}
@@ -88,10 +90,17 @@ export function ItemFormScreen({
           />
         </View>
         <View onLayout={(event) => recordLayout('details', event)} style={styles.details}>
-          <DetailRows form={form} photo={photo} />
+          {isFullyRendered && <DetailRows form={form} photo={photo} />}
         </View>
         <View onLayout={(event) => recordLayout('note', event)}>
-          <NoteField form={form} />
+          {isFullyRendered && (
+            <NoteField
+              value={draft.note}
+              isMoney={draft.category === 'money'}
+              error={errors.note}
+              updateDraft={updateDraft}
+            />
+          )}
         </View>
       </ScreenScrollView>
       <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

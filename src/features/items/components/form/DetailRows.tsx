@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_QUANTITY } from '@/domain/item';
 import { GroupedRow } from '@/shared/ui/GroupedRow';
-import { useDatePicker } from '@/shared/ui/overlay/useDatePicker';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { useAppSelector, useFormatters } from '@/store/hooks';
-import { selectToday } from '@/store/selectors';
 
 import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 import type { ItemForm } from '../../hooks/useItemForm';
-import { useReminderPicker } from '../../hooks/useReminderPicker';
-import { QuantityStepper } from '../QuantityStepper';
 import { RowError } from '../RowError';
 
+import { BorrowedDateRow } from './BorrowedDateRow';
 import { DraftPhotoThumbnail } from './DraftPhotoThumbnail';
+import { QuantityRow } from './QuantityRow';
+import { ReminderRow } from './ReminderRow';
 
 interface DetailRowsProps {
   form: ItemForm;
@@ -26,57 +23,25 @@ export function DetailRows({
   photo,
 }: DetailRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateWithWeekday } = useFormatters();
-  const { pickCalendarDate } = useDatePicker();
-  const { pickReminder } = useReminderPicker(updateDraft);
-  const today = useAppSelector(selectToday);
-  const borrowedOnLabel = t(`common.direction.${draft.direction}.date`);
   const hasPhoto = photo.imageUri !== null || photo.isImporting;
-
-  async function pickBorrowedDate(): Promise<void> {
-    const borrowedOn = await pickCalendarDate({ title: borrowedOnLabel, value: draft.borrowedOn });
-    if (borrowedOn !== null) {
-      updateDraft((current) => ({ ...current, borrowedOn }));
-    }
-  }
 
   return (
     <RowGroup>
-      <GroupedRow
-        icon="notifications-outline"
-        label={t('itemForm.reminder')}
-        value={
-          draft.dueOn === null
-            ? t('itemForm.reminderNeedsDueDate')
-            : t(`common.reminderKind.${draft.reminderKind}`)
-        }
-        isDisabled={draft.dueOn === null}
-        onPress={() => void pickReminder(draft)}
+      <ReminderRow
+        dueOn={draft.dueOn}
+        reminderKind={draft.reminderKind}
+        customReminderAt={draft.customReminderAt}
+        updateDraft={updateDraft}
       />
       <RowError message={errors.reminderKind} />
-      <GroupedRow
-        icon="calendar-outline"
-        label={borrowedOnLabel}
-        value={
-          draft.borrowedOn === today ? t('common.today') : formatDateWithWeekday(draft.borrowedOn)
-        }
-        onPress={() => void pickBorrowedDate()}
+      <BorrowedDateRow
+        borrowedOn={draft.borrowedOn}
+        direction={draft.direction}
+        updateDraft={updateDraft}
       />
       <RowError message={errors.borrowedOn} />
       {draft.category !== 'money' && (
-        <GroupedRow
-          icon="layers-outline"
-          label={t('itemForm.quantity')}
-          valueElement={
-            <QuantityStepper
-              value={draft.quantityText}
-              maximum={MAX_QUANTITY}
-              onChangeText={(quantityText) =>
-                updateDraft((current) => ({ ...current, quantityText }))
-              }
-            />
-          }
-        />
+        <QuantityRow value={draft.quantityText} updateDraft={updateDraft} />
       )}
       <RowError message={errors.quantityText} />
       <GroupedRow

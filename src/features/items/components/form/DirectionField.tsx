@@ -1,14 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DIRECTIONS } from '@/domain/item';
+import { DIRECTIONS, type Direction } from '@/domain/item';
 import { DIRECTION_STYLES } from '@/shared/ui/directionStyles';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
-import type { ItemForm } from '../../hooks/useItemForm';
+import type { UpdateDraft } from '../../hooks/useItemForm';
 
-export function DirectionField({ form }: { form: ItemForm }): ReactNode {
+interface DirectionFieldProps {
+  selectedDirection: Direction;
+  updateDraft: UpdateDraft;
+}
+
+export const DirectionField = memo(function DirectionField({
+  selectedDirection,
+  updateDraft,
+}: DirectionFieldProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -20,12 +28,12 @@ export function DirectionField({ form }: { form: ItemForm }): ReactNode {
         icon: DIRECTION_STYLES[value].icon,
         fill: DIRECTION_STYLES[value].fill,
       }))}
-      selectedValue={form.draft.direction}
-      onSelect={(direction) => form.updateDraft((draft) => ({ ...draft, direction }))}
+      selectedValue={selectedDirection}
+      onSelect={(direction) => updateDraft((draft) => ({ ...draft, direction }))}
       style={styles.control}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   control: { flex: 1 },

@@ -1,24 +1,35 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '@/domain/item';
 import { TextField } from '@/shared/ui/TextField';
 
-import type { ItemForm } from '../../hooks/useItemForm';
+import type { UpdateDraft } from '../../hooks/useItemForm';
 
-export function NoteField({ form }: { form: ItemForm }): ReactNode {
+interface NoteFieldProps {
+  value: string;
+  isMoney: boolean;
+  error: string | undefined;
+  updateDraft: UpdateDraft;
+}
+
+export const NoteField = memo(function NoteField({
+  value,
+  isMoney,
+  error,
+  updateDraft,
+}: NoteFieldProps): ReactNode {
   const { t } = useTranslation();
-  const isMoney = form.draft.category === 'money';
 
   return (
     <TextField
       label={t('itemForm.note')}
       placeholder={t(isMoney ? 'itemForm.moneyNotePlaceholder' : 'itemForm.notePlaceholder')}
-      value={form.draft.note}
-      error={form.errors.note}
+      value={value}
+      error={error}
       characterLimit={MAX_NOTE_LENGTH}
-      onChangeText={(note) => form.updateDraft((draft) => ({ ...draft, note }))}
+      onChangeText={(note) => updateDraft((draft) => ({ ...draft, note }))}
       multiline
     />
   );
-}
+});
