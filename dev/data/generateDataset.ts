@@ -1,7 +1,8 @@
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 import type { Dataset } from '@/domain/dataset';
-import { CATEGORIES, type Category } from '@/domain/item';
+import { CATEGORIES, compareItemsByDueDate, type Category } from '@/domain/item';
 import type { Person } from '@/domain/person';
+import { planReminders } from '@/domain/reminderPlan';
 
 import { generateContacts } from './generateContacts';
 import {
@@ -127,7 +128,11 @@ export function generateDataset({
       today,
       currency,
     }),
-  );
+  ).sort(compareItemsByDueDate);
+  // As in storage that the app wrote. Without the ids, every launch would rewrite the items.
+  for (const { item, notificationId } of planReminders(items, SEEDED_SETTINGS, now)) {
+    item.notificationId = notificationId;
+  }
 
   return { items, people, settings: SEEDED_SETTINGS };
 }
