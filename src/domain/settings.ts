@@ -10,8 +10,10 @@ export const settingsSchema = z.object({
   reminderHour: z.int().min(0).max(23),
   reminderMinute: z.int().min(0).max(59),
   overdueFollowUpsEnabled: z.boolean(),
-  /** When follow-ups fire on the day on which the time of day was last changed. */
+  /** When follow-ups fire on the day on which the time of day or the time zone last changed. */
   followUpOverrideAt: z.iso.datetime().nullable(),
+  /** Identifies the time zone in which follow-ups were scheduled. Null while they are off. */
+  timeZoneSample: z.object({ sampledAt: z.iso.datetime(), offsetMinutes: z.int() }).nullable(),
   appearance: z.enum(APPEARANCES),
   /** Null selects the device's currency. */
   defaultCurrency: currencyCodeSchema.nullable(),
@@ -29,6 +31,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderMinute: 0,
   overdueFollowUpsEnabled: false,
   followUpOverrideAt: null,
+  timeZoneSample: null,
   appearance: 'system',
   defaultCurrency: null,
   lastBackupAt: null,

@@ -2,6 +2,7 @@ import type { TimeOfDay } from '@/domain/calendarDate';
 import { computeFollowUpOverrideAt } from '@/domain/followUp';
 import { recomputePendingReminders } from '@/domain/reminder';
 import { getReminderTimeOfDay } from '@/domain/settings';
+import { computeTimeZoneUpdate } from '@/domain/timeZoneChange';
 
 import { recordsUpserted, settingsUpdated } from '../datasetSlice';
 import { selectDataset, selectSettings } from '../selectors';
@@ -18,6 +19,14 @@ export function refreshReminderTimes(): AppThunk {
     const now = services.clock.getNow();
     const movedItems = recomputePendingReminders(items, getReminderTimeOfDay(settings), now);
     dispatch(recordsUpserted({ items: movedItems }));
+    dispatch(settingsUpdated(computeTimeZoneUpdate(settings, now)));
+  };
+}
+
+export function setFollowUpsEnabled(overdueFollowUpsEnabled: boolean): AppThunk {
+  return (dispatch) => {
+    dispatch(settingsUpdated({ overdueFollowUpsEnabled }));
+    dispatch(refreshReminderTimes());
   };
 }
 

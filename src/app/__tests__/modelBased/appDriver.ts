@@ -7,9 +7,9 @@ import type { Person } from '@/domain/person';
 import { saveDraft } from '@/features/items/model/saveDraft';
 import { mergePeople } from '@/features/people/model/peopleThunks';
 import type { AppStore } from '@/store/createAppStore';
-import { itemDeleted, settingsUpdated } from '@/store/datasetSlice';
+import { itemDeleted } from '@/store/datasetSlice';
 import { markItemsReturned, reopenItems, updateItems } from '@/store/itemThunks';
-import { changeReminderTimeOfDay } from '@/store/reminders/reminderThunks';
+import { changeReminderTimeOfDay, setFollowUpsEnabled } from '@/store/reminders/reminderThunks';
 import { selectItemById, selectLocale, selectSettings, selectToday } from '@/store/selectors';
 import { buildPerson } from '@test/builders';
 import { createTestStore, type TestStore } from '@test/createTestStore';
@@ -79,7 +79,7 @@ async function runStep(
       break;
     case 'toggleFollowUps': {
       const { overdueFollowUpsEnabled } = selectSettings(store.getState());
-      store.dispatch(settingsUpdated({ overdueFollowUpsEnabled: !overdueFollowUpsEnabled }));
+      store.dispatch(setFollowUpsEnabled(!overdueFollowUpsEnabled));
       break;
     }
     case 'restart':

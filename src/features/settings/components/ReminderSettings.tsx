@@ -10,7 +10,7 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { SwitchRow } from '@/shared/ui/SwitchRow';
 import { settingsUpdated } from '@/store/datasetSlice';
 import { useAppDispatch, useAppSelector, useFormatters } from '@/store/hooks';
-import { changeReminderTimeOfDay } from '@/store/reminders/reminderThunks';
+import { changeReminderTimeOfDay, setFollowUpsEnabled } from '@/store/reminders/reminderThunks';
 import { selectSettings } from '@/store/selectors';
 
 import { NotificationRows } from './NotificationRows';
@@ -68,9 +68,7 @@ export function ReminderSettings(): ReactNode {
         label={t('settings.reminders.followUps')}
         description={t('settings.reminders.followUpsDescription')}
         value={settings.overdueFollowUpsEnabled}
-        onValueChange={(overdueFollowUpsEnabled) =>
-          dispatch(settingsUpdated({ overdueFollowUpsEnabled }))
-        }
+        onValueChange={(isEnabled) => dispatch(setFollowUpsEnabled(isEnabled))}
       />
       <NotificationRows />
     </RowGroup>

@@ -5,12 +5,12 @@ import { isOverdue, type Item } from '@/domain/item';
 import { isRemindable } from '@/domain/reminderPlan';
 import { Banner } from '@/shared/ui/Banner';
 import { useSnackbar } from '@/shared/ui/snackbar/useSnackbar';
-import { settingsUpdated } from '@/store/datasetSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   selectHasReminderFailed,
   selectNotificationPermission,
 } from '@/store/reminders/reminderSelectors';
+import { setFollowUpsEnabled } from '@/store/reminders/reminderThunks';
 import { syncReminders } from '@/store/reminders/syncReminders';
 import { selectSettings, selectToday } from '@/store/selectors';
 
@@ -31,7 +31,7 @@ export function ReminderBanner({ item }: ReminderBannerProps): ReactNode {
   const { overdueFollowUpsEnabled } = useAppSelector(selectSettings);
 
   function enableFollowUps(): void {
-    dispatch(settingsUpdated({ overdueFollowUpsEnabled: true }));
+    dispatch(setFollowUpsEnabled(true));
     showSnackbar({ message: t('itemDetail.reminder.followUpsEnabled') });
   }
 
