@@ -12,7 +12,7 @@ import { selectNotificationPermission } from './reminderSelectors';
 import { schedulerStatusRead } from './remindersSlice';
 import { syncReminders } from './syncReminders';
 
-/** Moves pending preset reminders to the current time of day in the current time zone. */
+/** Moves pending presets and follow-ups to the current time of day in the current time zone. */
 export function refreshReminderTimes(): AppThunk {
   return (dispatch, getState, { services }) => {
     const { items, settings } = selectDataset(getState());
